@@ -1,0 +1,6 @@
+// Stands in for the native views that every screen needs.
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);

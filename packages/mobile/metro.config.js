@@ -1,0 +1,8 @@
+// Lets Metro see the workspace root, where dependencies are hoisted.
+
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../..')],
+});
