@@ -1,0 +1,42 @@
+// What the tracker remembers between events: ids, weights and times, never a
+// coordinate of the rider's.
+
+import type { Belief } from './belief';
+import type { Estimate } from './estimate';
+import type { Routes } from './routes';
+import type { Senses } from './senses';
+
+export interface StationFix {
+  stationId: string;
+  at: number;
+}
+
+export interface Outing {
+  /** 'checking' is awake with no station yet, as after leaving a fence. */
+  phase: 'checking' | 'watching' | 'riding';
+  /** The rider asked for this watch, so it is not given up early. */
+  manual: boolean;
+  belief: Belief;
+  /** The time that the belief describes. */
+  steppedAt: number;
+  routes: Routes;
+  senses: Senses;
+  estimate: Estimate | null;
+
+  /** The last fix of any kind, or when they were first wanted. */
+  heardAt: number;
+  /** The last fix that the belief agreed was at a station. */
+  lastFix: StationFix | null;
+  /** When a fix last contradicted everything that was believed. */
+  surprisedAt: number;
+  /** Since when good fixes have been well away from every station. */
+  clearSince: number | null;
+
+  /** The last sign of a journey: waking, a station entered, or being aboard. */
+  activeAt: number;
+  /** The last fix at a new station, or the start of the ride. */
+  progressAt: number;
+  /** Where the rider waited. Once riding, where the ride began. */
+  originId: string | null;
+  alertedIds: string[];
+}
