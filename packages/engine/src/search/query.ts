@@ -1,0 +1,133 @@
+// Reads what a rider typed: where its words begin and end, and how well each
+// fits the words that the network's stations have.
+
+import { distance } from 'fastest-levenshtein';
+import type { StationIndex } from './stationIndex';
+import { isNumber, NICKNAMES, OPTIONAL_WORDS, wordsOf } from './words';
+
+/** Longer than any station's name. The rest of a paste is not read. */
+const MAX_LETTERS = 100;
+const MAX_WORDS = 10;
+
+/** How well a typed word fits a station's. */
+export const EXACT = 1;
+const BEGUN = 0.6;
+const SLIPPED = 0.5;
+const BEGUN_WITH_SLIP = 0.3;
+
+/** Below these lengths, so many slips make a different word. */
+const LETTERS_FOR_SLIP = 4;
+const LETTERS_FOR_TWO_SLIPS = 8;
+
+export interface Term {
+  /** The fit to each word of the index, 0 for none. */
+  fits: Float32Array;
+  optional: boolean;
+}
+
+/** Levenshtein counts a swap of neighbours as two slips; fingers make it in one. */
+function swapsOf(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (next, i) => word.slice(0, i) + next + word[i] + word.slice(i + 2)
+  );
+}
+
+function slipFit(word: string, swaps: string[], spelling: string): number {
+  const allowed = word.length >= LETTERS_FOR_TWO_SLIPS ? 2 : 1;
+  const longerBy = spelling.length - word.length;
+  if (Math.abs(longerBy) <= allowed) {
+    const slips = distance(word, spelling);
+    if (slips === 1 || (slips === 2 && swaps.includes(spelling)))
+      return SLIPPED;
+    if (slips <= allowed) return BEGUN_WITH_SLIP;
+  }
+  if (longerBy <= 0 || word.length === LETTERS_FOR_SLIP) return 0;
+  const start = spelling.slice(0, word.length);
+  return distance(word, start) === 1 || swaps.includes(start)
+    ? BEGUN_WITH_SLIP
+    : 0;
+}
+
+function termFor(index: StationIndex, word: string, last: boolean): Term {
+  const fits = new Float32Array(index.wordCount);
+  const number = isNumber(word);
+  // A finished "14" does not mean 145, and no number is a slip for another.
+  const mayBegin = last || !number;
+  const maySlip = !number && word.length >= LETTERS_FOR_SLIP;
+  const swaps = swapsOf(word);
+  const [first, second] = word;
+  index.spellings.forEach((ids, spelling) => {
+    let fit = 0;
+    if (spelling === word) fit = EXACT;
+    else if (spelling[0] === first && spelling.startsWith(word))
+      fit = mayBegin ? BEGUN : 0;
+    // One slip leaves one of the first two letters among the first two.
+    else if (
+      maySlip &&
+      (spelling[0] === first ||
+        spelling[1] === second ||
+        spelling[0] === second ||
+        spelling[1] === first)
+    )
+      fit = slipFit(word, swaps, spelling);
+    if (fit) for (const id of ids) fits[id] = Math.max(fits[id], fit);
+  });
+  return { fits, optional: OPTIONAL_WORDS.has(word) };
+}
+
+/** Mends spaces that should not be there: "la salle", "forty second". */
+function joined(words: string[], known: string[]): string[] {
+  for (let count = words.length; count > 1; count--) {
+    const run = words.slice(0, count).join('');
+    const atEnd = count === words.length;
+    const twoNumbers = isNumber(words[0]) && isNumber(words[1]);
+    if (!twoNumbers && (atEnd ? begins(run, known) : known.includes(run)))
+      return [run, ...joined(words.slice(count), known)];
+  }
+  return words.length > 1
+    ? [words[0], ...joined(words.slice(1), known)]
+    : words;
+}
+
+const begins = (start: string, known: string[]): boolean =>
+  known.some(spelling => spelling.startsWith(start));
+
+/** Mends missing spaces: "timessquare", "86q". Null when it cannot. */
+function parted(word: string, known: string[], cuts: number): string[] | null {
+  if (begins(word, known)) return [word];
+  for (let at = word.length - 1; at > 0 && cuts > 0; at--) {
+    const head = word.slice(0, at);
+    const withinNumber = isNumber(word[at - 1]) && isNumber(word[at]);
+    if (withinNumber || !known.includes(head)) continue;
+    const rest = parted(word.slice(at), known, cuts - 1);
+    if (rest) return [head, ...rest];
+  }
+  return null;
+}
+
+/** Each way of reading a query, as its terms. None for a blank one. */
+export function readQuery(index: StationIndex, query: string): Term[][] {
+  const typed = wordsOf(query.trimStart().slice(0, MAX_LETTERS)).slice(
+    0,
+    MAX_WORDS
+  );
+  if (typed.length === 0) return [];
+  const known = [...index.spellings.keys()];
+  const readings = [
+    typed,
+    typed.flatMap(word => wordsOf(NICKNAMES.get(word) ?? word)),
+    joined(
+      typed.filter(word => word !== 'and'),
+      known
+    ),
+    typed.flatMap(word => parted(word, known, 4) ?? word),
+  ];
+  return [...new Set(readings.map(words => words.join(' ')))]
+    .filter(Boolean)
+    .map(reading =>
+      reading
+        .split(' ')
+        .map((word, i, all) => termFor(index, word, i === all.length - 1))
+    );
+}

@@ -1,0 +1,90 @@
+// The words of every station in a network, numbered so that a keystroke
+// compares each spelling once. It is built at the first search.
+
+import type { NetworkMap } from '../network/networkMap';
+import type { Station } from '../network/pack';
+import { spellOut } from '../speech/spellOut';
+import { isNumber, spellingsOf, wordsOf } from './words';
+
+export interface Entry {
+  station: Station;
+  /** The words of each of its names, the shown one first. */
+  names: number[][];
+  /** Its lines' badges. */
+  badges: number[];
+  /** Its initials, its lines' names and its hint. */
+  extras: number[];
+}
+
+export interface StationIndex {
+  /** In name order. */
+  entries: Entry[];
+  /** Every spelling, with the words it can stand for. */
+  spellings: Map<string, number[]>;
+  wordCount: number;
+}
+
+/** "9 St" comes before "14 St". */
+const sortKey = (station: Station): string =>
+  wordsOf(`${station.name} ${station.hint ?? ''}`)
+    .map(word => (isNumber(word) ? `${parseInt(word, 10) + 1e4}` : word))
+    .join(' ');
+
+/** "mfa" for the Museum of Fine Arts. */
+function initialsOf(words: string[]): string[] {
+  const named = words.filter(word => word !== 'of' && !isNumber(word));
+  return named.length > 2 ? [named.map(word => word[0]).join('')] : [];
+}
+
+function remembered<T>(work: (text: string) => T): (text: string) => T {
+  const results = new Map<string, T>();
+  return text => {
+    if (!results.has(text)) results.set(text, work(text));
+    return results.get(text) as T;
+  };
+}
+
+function buildIndex(map: NetworkMap): StationIndex {
+  const spellings = new Map<string, number[]>();
+  let wordCount = 0;
+  const idOf = remembered(word => {
+    for (const spelling of spellingsOf(word))
+      spellings.set(spelling, [...(spellings.get(spelling) ?? []), wordCount]);
+    return wordCount++;
+  });
+  const read = remembered(text => {
+    const phrases = spellOut(text).map(wordsOf);
+    return {
+      words: phrases.flat().map(idOf),
+      initials: phrases.flatMap(initialsOf).map(idOf),
+    };
+  });
+  const badgeOf = remembered(badge => idOf(wordsOf(badge).join('')));
+
+  const entries = map.pack.stations
+    .map(station => ({ station, key: sortKey(station) }))
+    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
+    .map(({ station }) => {
+      const names = [station.name, ...(station.otherNames ?? [])].map(read);
+      const lines = station.lines.flatMap(id => map.lines.get(id) ?? []);
+      return {
+        station,
+        names: names.map(name => name.words),
+        badges: lines.map(line => badgeOf(line.badge)),
+        extras: [
+          ...names.flatMap(name => name.initials),
+          ...lines.flatMap(line => read(line.name).words),
+          ...read(station.hint ?? '').words,
+        ],
+      };
+    });
+  return { entries, spellings, wordCount };
+}
+
+const indexes = new WeakMap<NetworkMap, StationIndex>();
+
+export function indexOf(map: NetworkMap): StationIndex {
+  const index = indexes.get(map) ?? buildIndex(map);
+  indexes.set(map, index);
+  return index;
+}
