@@ -1,0 +1,36 @@
+// Text in one of the theme's type styles and inks.
+
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import { usePalette } from '../context/PaletteContext';
+import { webOnly } from '../helpers/webOnly';
+import { LARGE_TYPE_MAX_SCALE, TYPE } from '../theme';
+import type { Tone, TypeVariant } from '../theme';
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  /** Makes it a heading of that level. */
+  level?: 1 | 2;
+}
+
+export default function AppText({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const palette = usePalette();
+  const large = TYPE[variant].fontSize > TYPE.body.fontSize;
+  return (
+    <Text
+      role={level && 'heading'}
+      {...webOnly({ 'aria-level': level })}
+      maxFontSizeMultiplier={large ? LARGE_TYPE_MAX_SCALE : undefined}
+      style={[TYPE[variant], { color: palette[tone] }, style]}
+      {...rest}
+    />
+  );
+}
