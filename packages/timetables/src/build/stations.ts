@@ -1,0 +1,127 @@
+// Gathers stops into what riders call stations, and gives each its lasting id.
+
+import type { Platform, Station } from '@stop-alarm/engine';
+import type { Stop } from '../gtfs/stops';
+import type { NetworkFacts, StationFacts } from '../networkFacts';
+import { entryOf, metresBetween, roundTo, sortedBy, sum } from './measures';
+
+const RADIUS_M = 150;
+/** Kerbs of one stop lie within a block. Namesakes further off are other stops. */
+const KERB_REACH_M = 150;
+/** About 10 cm. */
+const DEGREE_DECIMALS = 6;
+
+/** Where a stop ended up. */
+export interface Place {
+  station: Station;
+  platform: Platform;
+}
+
+interface Group {
+  id: string;
+  facts?: StationFacts;
+  stops: Stop[];
+}
+
+const feedOf = (stop: Stop): string => stop.id.split(':')[0];
+
+function belongTogether(stop: Stop, other: Stop): boolean {
+  if (stop.parentId) return stop.parentId === other.parentId;
+  return (
+    stop.name === other.name &&
+    feedOf(stop) === feedOf(other) &&
+    metresBetween(stop, other) <= KERB_REACH_M
+  );
+}
+
+/**
+ * A listed station takes the first id on its list, served or not. Listed stops
+ * go first, so that a new stop joins their station and cannot rename it.
+ */
+function groupStops(stops: Stop[], listed: StationFacts[]): Group[] {
+  const factsById = new Map(
+    listed.flatMap(facts => facts.stops.map(id => [id, facts] as const))
+  );
+  const groups = new Map<string, Group>();
+  const join = (stop: Stop, id: string, facts?: StationFacts): void => {
+    entryOf(groups, id, () => ({ id, facts, stops: [] })).stops.push(stop);
+  };
+
+  const unlisted: Stop[] = [];
+  for (const stop of stops) {
+    const facts = factsById.get(stop.id) ?? factsById.get(stop.parentId ?? '');
+    if (facts) join(stop, facts.stops[0], facts);
+    else unlisted.push(stop);
+  }
+
+  // Stops that belong together share a name, which keeps the search short.
+  const groupsByName = new Map<string, Set<Group>>();
+  const named = (stop: Stop): Set<Group> =>
+    entryOf(groupsByName, stop.name, () => new Set());
+  for (const group of groups.values())
+    for (const stop of group.stops) named(stop).add(group);
+  for (const stop of unlisted) {
+    const home = [...named(stop)].find(group =>
+      group.stops.some(other => belongTogether(stop, other))
+    );
+    const id = home?.id ?? stop.parentId ?? stop.id;
+    join(stop, id);
+    named(stop).add(groups.get(id) as Group);
+  }
+  return sortedBy(groups.values(), group => group.id);
+}
+
+function toStation(
+  { id, facts, stops }: Group,
+  networkId: string,
+  places: Map<Stop, Place>
+): Station {
+  const name = facts?.name ?? stops[0].name;
+  const otherNames = [
+    ...new Set([...stops.map(stop => stop.name), ...(facts?.otherNames ?? [])]),
+  ].filter(other => other !== name);
+  const middle = (axis: 'lat' | 'lon'): number =>
+    roundTo(sum(stops.map(stop => stop[axis])) / stops.length, DEGREE_DECIMALS);
+  const station: Station = {
+    id,
+    networkId,
+    name,
+    ...(otherNames.length > 0 && { otherNames }),
+    lat: middle('lat'),
+    lon: middle('lon'),
+    radiusM: RADIUS_M,
+    lines: [],
+    platforms: [],
+  };
+
+  // An elevated platform above a subway one shares its position, not its signal.
+  const platforms = new Map<string, Platform>();
+  for (const stop of stops) {
+    const spot = {
+      lat: roundTo(stop.lat, DEGREE_DECIMALS),
+      lon: roundTo(stop.lon, DEGREE_DECIMALS),
+      underground: stop.underground,
+    };
+    const platform = entryOf(platforms, JSON.stringify(spot), () => ({
+      ids: [],
+      ...spot,
+    }));
+    platform.ids.push(stop.id, ...stop.aliases);
+    places.set(stop, { station, platform });
+  }
+  station.platforms = [...platforms.values()];
+  return station;
+}
+
+/** The stations' lines and hints are left for later steps. */
+export function buildStations(
+  served: Set<Stop>,
+  network: NetworkFacts
+): { stations: Station[]; places: Map<Stop, Place> } {
+  const places = new Map<Stop, Place>();
+  const stops = sortedBy(served, stop => stop.id);
+  const stations = groupStops(stops, network.stations).map(group =>
+    toStation(group, network.id, places)
+  );
+  return { stations, places };
+}

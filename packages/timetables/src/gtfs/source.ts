@@ -1,0 +1,111 @@
+// Opens a feed, zipped or not, as a set of named tables to stream.
+
+import { createReadStream } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
+import yauzl from 'yauzl';
+import { BuildError, placeError } from '../buildError';
+
+/** Per table, unpacked. Big US bus feeds run to hundreds of megabytes. */
+export const MAX_TABLE_BYTES = 2e9;
+
+interface Table {
+  /** Its path within the feed. */
+  name: string;
+  bytes: number;
+  chunks(): AsyncIterable<Buffer>;
+}
+
+export interface Source {
+  path: string;
+  /** By file name in lower case. */
+  tables: Map<string, Table>;
+  close(): void;
+}
+
+type Listing = Pick<Source, 'close'> & { files: Table[] };
+
+async function listFolder(path: string): Promise<Listing> {
+  const names = await readdir(path, { recursive: true });
+  const files = await Promise.all(
+    names.map(async name => ({
+      name,
+      bytes: (await stat(join(path, name))).size,
+      chunks: () => createReadStream(join(path, name)),
+    }))
+  );
+  return { files, close() {} };
+}
+
+/** yauzl leaves checksums to its caller, and a flipped digit is a wrong time. */
+async function* unzip(
+  zip: yauzl.ZipFile,
+  entry: yauzl.Entry
+): AsyncIterable<Buffer> {
+  const stream = await promisify(zip.openReadStream.bind(zip))(entry);
+  let checksum = 0;
+  for await (const chunk of stream) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32)
+    throw new Error('the zip is damaged (wrong checksum). Download it again.');
+}
+
+function listZip(path: string): Promise<Listing> {
+  return new Promise((resolve, reject) => {
+    yauzl.open(path, { autoClose: false }, (error, zip) => {
+      if (error) return reject(error);
+      const files: Table[] = [];
+      zip.on('error', reject);
+      zip.on('entry', (entry: yauzl.Entry) =>
+        files.push({
+          name: entry.fileName,
+          bytes: entry.uncompressedSize,
+          chunks: () => unzip(zip, entry),
+        })
+      );
+      zip.on('end', () => resolve({ files, close: () => zip.close() }));
+    });
+  });
+}
+
+/** The tables beside stop_times.txt, which may sit in a folder of the feed. */
+function findTables(path: string, files: Table[]): Source['tables'] {
+  const fileName = (file: Table): string => basename(file.name).toLowerCase();
+  const anchors = files.filter(file => fileName(file) === 'stop_times.txt');
+  if (anchors.length === 0)
+    throw new BuildError(
+      path,
+      'stop_times.txt is missing. If this holds further zips, use the one with the rail lines.'
+    );
+  if (anchors.length > 1)
+    throw new BuildError(
+      path,
+      `it holds several feeds (${anchors.map(file => file.name).join(', ')}). Keep one.`
+    );
+  const folder = dirname(anchors[0].name);
+  const tables = files.filter(file => dirname(file.name) === folder);
+  const huge = tables.find(file => file.bytes > MAX_TABLE_BYTES);
+  if (huge)
+    throw new BuildError(
+      join(path, huge.name),
+      `it is over the limit of ${MAX_TABLE_BYTES / 1e9} GB for one table.`
+    );
+  return new Map(tables.map(file => [fileName(file), file]));
+}
+
+export async function openSource(path: string): Promise<Source> {
+  let listing: Listing | undefined;
+  try {
+    const list = (await stat(path)).isDirectory() ? listFolder : listZip;
+    listing = await list(path);
+    const tables = findTables(path, listing.files);
+    return { path, tables, close: listing.close };
+  } catch (error) {
+    listing?.close();
+    throw placeError(path, error);
+  }
+}

@@ -1,0 +1,3 @@
+// The bundled packs. Nothing here may import the builder: this goes to the phone.
+
+export { shelf } from './shelf';
