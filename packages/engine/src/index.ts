@@ -12,3 +12,4 @@ export { describeCard } from './alerts/wording';
 export { labelLength, MAX_LABEL_LENGTH, MAX_SAVED } from './saved/choices';
 export { planFences } from './fences/plan';
 export { searchStations } from './search/searchStations';
+export { fenceStationId, isLeaveRing } from './fences/circles';

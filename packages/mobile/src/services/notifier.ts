@@ -1,0 +1,53 @@
+// The lock-screen card, the alert banner and Got it, through Notifee.
+
+import notifee, { EventType } from '@notifee/react-native';
+import type { Event, Notification } from '@notifee/react-native';
+import type { Notifier } from '@stop-alarm/engine';
+import { cancelBackup, isBackup, scheduleBackup } from './backup';
+import { alertFor, alertId, CARD_ID, cardFor, declareKinds } from './notices';
+
+/**
+ * Got it is the only action. A swipe counts as one, or the phone would vibrate
+ * with no button left. So does opening a backup, since the app may have no
+ * alert to show for it.
+ */
+const isGotIt = ({ type, detail }: Event): boolean =>
+  type === EventType.ACTION_PRESS ||
+  type === EventType.DISMISSED ||
+  (type === EventType.PRESS && isBackup(detail.notification?.id));
+
+export function createNotifier(): Notifier {
+  let declared = false;
+
+  async function declare(): Promise<void> {
+    if (!declared) await declareKinds();
+    declared = true;
+  }
+
+  async function show(notification: Notification): Promise<void> {
+    await declare();
+    await notifee.displayNotification(notification);
+  }
+
+  return {
+    showCard: notice => show(cardFor(notice)),
+    hideCard: () => notifee.cancelNotification(CARD_ID),
+    showAlert: notice => show(alertFor(notice, alertId(notice.stationId))),
+    hideAlert: stationId => notifee.cancelNotification(alertId(stationId)),
+    async scheduleBackup(notice, at) {
+      await declare();
+      await scheduleBackup(notice, at);
+    },
+    cancelBackup,
+    onGotIt(listener) {
+      async function handleEvent(event: Event): Promise<void> {
+        const stationId = event.detail.notification?.data?.stationId;
+        if (typeof stationId === 'string' && isGotIt(event))
+          listener(stationId);
+      }
+      notifee.onForegroundEvent(handleEvent);
+      // On Android a tap can start the process just to run this one.
+      notifee.onBackgroundEvent(handleEvent);
+    },
+  };
+}
