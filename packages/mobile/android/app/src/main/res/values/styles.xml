@@ -1,0 +1,8 @@
+<resources>
+    <!-- From Android 12 the launch screen is the app's icon on the window's background. -->
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/blue</item>
+    </style>
+</resources>
