@@ -9,7 +9,7 @@ import type { AudioDevice } from '../../specs/NativeAudioRoute';
  * their names tell. A wrong match costs the voice and nothing else.
  */
 const OPEN_AIR_NAMES = [
-  /speaker|sound ?bar|boom|\b(tv|echo|homepod|nest|sonos (roam|move|era))\b/i,
+  /speaker|sound ?bar|boom|\b(tv|echo(?! buds)|homepod|nest|sonos (roam|move|era))\b/i,
   /soundlink (mini|flex|micro|revolve|color|max)|\bsrs-|beats ?pill/i,
   /\bjbl (flip|charge|clip|go|xtreme|pulse|partybox)/i,
   /\b(car|carplay|auto|multimedia|uconnect|sync|mylink|handsfreelink|mb bluetooth)\b/i,
