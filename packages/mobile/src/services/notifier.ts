@@ -3,6 +3,7 @@
 import notifee, { EventType } from '@notifee/react-native';
 import type { Event, Notification } from '@notifee/react-native';
 import type { Notifier } from '@stop-alarm/engine';
+import LockScreen from '../../specs/NativeLockScreenAndroid';
 import { cancelBackup, isBackup, scheduleBackup } from './backup';
 import { alertFor, alertId, CARD_ID, cardFor, declareKinds } from './notices';
 
@@ -32,7 +33,11 @@ export function createNotifier(): Notifier {
   return {
     showCard: notice => show(cardFor(notice)),
     hideCard: () => notifee.cancelNotification(CARD_ID),
-    showAlert: notice => show(alertFor(notice, alertId(notice.stationId))),
+    async showAlert(notice) {
+      const id = alertId(notice.stationId);
+      await show(alertFor(notice, id));
+      LockScreen?.makeButtonDismiss(id);
+    },
     hideAlert: stationId => notifee.cancelNotification(alertId(stationId)),
     async scheduleBackup(notice, at) {
       await declare();

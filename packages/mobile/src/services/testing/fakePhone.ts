@@ -41,6 +41,8 @@ export function createFakePhone(os) {
     startProcess: () => running ?? launch(),
   });
   const pulse = () => phone.pulses++;
+  const rewired = new WeakSet();
+  const makeButtonDismiss = id => rewired.add(centre.showing.get(id));
 
   /** A new process, with no JavaScript of ours loaded yet. */
   function boot() {
@@ -52,6 +54,7 @@ export function createFakePhone(os) {
       StationWatcher: watcher.module,
       AudioRoute: audio.route,
       AlarmVibrator: os === 'android' ? { vibrate: pulse } : null,
+      LockScreen: os === 'android' ? { makeButtonDismiss } : null,
       NotifeeApiModule: emitting(centre.module),
       RNCGeolocation: emitting(senses.geolocation),
       RNSensorsAccelerometer: emitting(senses.accelerometer),
@@ -142,8 +145,11 @@ export function createFakePhone(os) {
     /** A touch on the lock screen, which starts the process if need be. */
     async touch(id, gesture = 'action') {
       const notification = centre.showing.get(id);
+      const isButton = os === 'android' && gesture === 'action';
+      // Notifee's own button gets no further than the prompt to unlock.
+      if (isButton && !rewired.has(notification)) return;
       const event = {
-        type: NOTIFEE_EVENT_TYPES[gesture],
+        type: NOTIFEE_EVENT_TYPES[isButton ? 'swipe' : gesture],
         detail: { notification },
       };
       if (!running) launch();
