@@ -28,7 +28,7 @@ export default function AlarmCard({ onSwitch }: Props): ReactElement {
   const palette = usePalette();
   const { card, ruled } = useSurfaces();
   const empty = useAlarmState(state => state.saved.length === 0);
-  const on = useAlarmState(state => state.settings.alarmEnabled) && !empty;
+  const on = useAlarmState(state => state.settings.alarmEnabled);
   const status = useAlarmState(state => state.ride.status);
   const { name, dot } = STATUSES[status];
 

@@ -17,7 +17,7 @@ interface Props {
 }
 
 export const isTooLong = (label: string): boolean =>
-  labelLength(label.trim()) > MAX_LABEL_LENGTH;
+  labelLength(label) > MAX_LABEL_LENGTH;
 
 export default function LabelField({ label, onChange }: Props): ReactElement {
   const palette = usePalette();
@@ -25,7 +25,7 @@ export default function LabelField({ label, onChange }: Props): ReactElement {
   return (
     <Section
       title="Label (optional)"
-      aside={`${labelLength(label.trim())} of ${MAX_LABEL_LENGTH}`}
+      aside={`${labelLength(label)} of ${MAX_LABEL_LENGTH}`}
     >
       <TextInput
         aria-label="Label (optional)"

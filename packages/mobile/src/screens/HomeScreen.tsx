@@ -81,7 +81,6 @@ export default function HomeScreen({
         <AlarmCard onSwitch={handleSwitch} />
         <ActiveRideCard />
         {on &&
-          !empty &&
           obstacles.map(obstacle => (
             <ObstacleBanner key={obstacle} obstacle={obstacle} />
           ))}

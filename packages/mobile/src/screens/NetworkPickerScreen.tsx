@@ -2,6 +2,7 @@
 // it from Settings.
 
 import type { Network } from '@stop-alarm/engine';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import Intro from '../components/Intro';
 import LinkCard from '../components/LinkCard';
@@ -23,7 +24,13 @@ export default function NetworkPickerScreen({
   const confirm = useConfirm();
   const { problem, save } = useSave();
   const currentId = useAlarmState(state => state.settings.networkId);
+  const savedCount = useAlarmState(state => state.saved.length);
   const changing = route.params?.changing;
+
+  // Storage that could not be read at launch may give its stations back later.
+  useEffect(() => {
+    if (!changing && savedCount > 0) navigation.replace('Home');
+  }, [changing, savedCount, navigation]);
 
   function choose(networkId: string): void {
     save(
@@ -37,7 +44,6 @@ export default function NetworkPickerScreen({
   }
 
   function handlePick({ id, name }: Pick<Network, 'id' | 'name'>): void {
-    const savedCount = alarm.getState().saved.length;
     if (changing && id === currentId) navigation.goBack();
     else if (savedCount === 0) choose(id);
     else

@@ -15,8 +15,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ScreenProps } from '../navigation/types';
 import { SPACE } from '../theme';
 
-// Google Play wants a way to decline here. Apple wants only Continue, and iOS
-// lists a permission in Settings only once it has been asked for.
+// Google Play wants a way to decline before the prompt; Apple wants only Continue.
 const CAN_SKIP = Platform.OS === 'android';
 
 export default function PermissionsScreen({
