@@ -22,6 +22,8 @@ const LineFacts = v.strictObject({
 const FeedFacts = v.strictObject({
   id: text,
   agency: text,
+  innerZip: v.optional(text),
+  namesAreUnique: v.optional(v.boolean(), false),
   lines: v.array(LineFacts),
   assembled: v.optional(
     v.strictObject({

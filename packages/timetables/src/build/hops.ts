@@ -61,7 +61,8 @@ export function logHops(log: HopLog, train: Train, visits: Visit[]): void {
     if (last) {
       const stretch = hops.slice(last.index, index);
       const seconds = last.dwell + arrival - last.departure;
-      if (last.index > 0) add(log.dwells, last.dwell);
+      if (last.index > 0 && last.dwell < MAX_DWELL_SEC)
+        add(log.dwells, last.dwell);
       if (stretch.length === 1) {
         add(stretch[0][last.index === 0 ? 'starting' : 'timed'], seconds);
       } else {

@@ -23,25 +23,43 @@ interface Group {
   stops: Stop[];
 }
 
-const feedOf = (stop: Stop): string => stop.id.split(':')[0];
+const feedOf = (stopId: string): string => stopId.split(':')[0];
 
 function belongTogether(stop: Stop, other: Stop): boolean {
   if (stop.parentId) return stop.parentId === other.parentId;
   return (
     stop.name === other.name &&
-    feedOf(stop) === feedOf(other) &&
+    feedOf(stop.id) === feedOf(other.id) &&
     metresBetween(stop, other) <= KERB_REACH_M
   );
+}
+
+/** Finds a stop's listed station: by id, by parent, or by a name that is unique. */
+function listingOf(
+  network: NetworkFacts
+): (stop: Stop) => StationFacts | undefined {
+  const { stations, feeds } = network;
+  const byId = new Map(
+    stations.flatMap(facts => facts.stops.map(id => [id, facts] as const))
+  );
+  const byName = (name: string, feedId: string): StationFacts | undefined =>
+    feeds.some(feed => feed.id === feedId && feed.namesAreUnique)
+      ? stations.find(
+          facts => facts.name === name && feedOf(facts.stops[0]) === feedId
+        )
+      : undefined;
+  return stop =>
+    byId.get(stop.id) ??
+    byId.get(stop.parentId ?? '') ??
+    byName(stop.name, feedOf(stop.id));
 }
 
 /**
  * A listed station takes the first id on its list, served or not. Listed stops
  * go first, so that a new stop joins their station and cannot rename it.
  */
-function groupStops(stops: Stop[], listed: StationFacts[]): Group[] {
-  const factsById = new Map(
-    listed.flatMap(facts => facts.stops.map(id => [id, facts] as const))
-  );
+function groupStops(stops: Stop[], network: NetworkFacts): Group[] {
+  const listed = listingOf(network);
   const groups = new Map<string, Group>();
   const join = (stop: Stop, id: string, facts?: StationFacts): void => {
     entryOf(groups, id, () => ({ id, facts, stops: [] })).stops.push(stop);
@@ -49,7 +67,7 @@ function groupStops(stops: Stop[], listed: StationFacts[]): Group[] {
 
   const unlisted: Stop[] = [];
   for (const stop of stops) {
-    const facts = factsById.get(stop.id) ?? factsById.get(stop.parentId ?? '');
+    const facts = listed(stop);
     if (facts) join(stop, facts.stops[0], facts);
     else unlisted.push(stop);
   }
@@ -120,7 +138,7 @@ export function buildStations(
 ): { stations: Station[]; places: Map<Stop, Place> } {
   const places = new Map<Stop, Place>();
   const stops = sortedBy(served, stop => stop.id);
-  const stations = groupStops(stops, network.stations).map(group =>
+  const stations = groupStops(stops, network).map(group =>
     toStation(group, network.id, places)
   );
   return { stations, places };

@@ -6,9 +6,6 @@ import { code, date, flag, id, isoDate, MS_PER_DAY } from './fields';
 import type { Source } from './source';
 import { readTable, tableError } from './table';
 
-/** Some feeds end in 2099. A year shows how often each service runs. */
-const MAX_DAYS_COUNTED = 364;
-
 const WEEKDAYS = [
   'sunday',
   'monday',
@@ -20,7 +17,8 @@ const WEEKDAYS = [
 ] as const;
 
 interface Service {
-  weekly?: { first: number; last: number; weekdays: boolean[] };
+  weekly?: Span & { weekdays: boolean[] };
+  /** By day: true adds it, false removes it. */
   exceptions: Map<number, boolean>;
 }
 
@@ -34,12 +32,28 @@ export interface Calendar {
 const weekdayOf = (day: number): number =>
   new Date(day * MS_PER_DAY).getUTCDay();
 
-const runsOn = ({ weekly, exceptions }: Service, day: number): boolean =>
-  exceptions.get(day) ??
-  (!!weekly &&
-    day >= weekly.first &&
-    day <= weekly.last &&
-    weekly.weekdays[weekdayOf(day)]);
+interface Span {
+  first: number;
+  last: number;
+}
+
+/** Counted, not listed, because some feeds end in the year 9999. */
+function countWeekdays({ first, last }: Span, weekday: number): number {
+  const earliest = first + ((weekday - weekdayOf(first) + 7) % 7);
+  return Math.floor((last - earliest) / 7) + 1;
+}
+
+/** On how many Mondays, say, a service runs. */
+function countRuns({ weekly, exceptions }: Service, weekday: number): number {
+  const regular = weekly?.weekdays[weekday] ? weekly : undefined;
+  let runs = regular ? countWeekdays(regular, weekday) : 0;
+  for (const [day, added] of exceptions) {
+    if (weekdayOf(day) !== weekday) continue;
+    const counted = !!regular && day >= regular.first && day <= regular.last;
+    runs += Number(added) - Number(counted);
+  }
+  return runs;
+}
 
 async function readServices(
   source: Source,
@@ -110,21 +124,15 @@ export async function readCalendar(
 
   const first = bounds[0];
   const last = bounds[bounds.length - 1];
-  const days = Array.from(
-    { length: Math.min(last - first + 1, MAX_DAYS_COUNTED) },
-    (_, offset) => first + offset
-  );
   // A feed of ten days holds some weekdays twice, and each of those counts half.
-  const share = WEEKDAYS.map(
-    (_, weekday) => 1 / days.filter(day => weekdayOf(day) === weekday).length
-  );
   const daysPerWeek = new Map<string, number>();
-  for (const [serviceId, service] of services)
-    daysPerWeek.set(
-      serviceId,
-      days
-        .filter(day => runsOn(service, day))
-        .reduce((sum, day) => sum + share[weekdayOf(day)], 0)
-    );
+  for (const [serviceId, service] of services) {
+    let days = 0;
+    for (const weekday of WEEKDAYS.keys())
+      days +=
+        countRuns(service, weekday) /
+        (countWeekdays({ first, last }, weekday) || 1);
+    daysPerWeek.set(serviceId, days);
+  }
   return { from: isoDate(first), to: isoDate(last), daysPerWeek };
 }

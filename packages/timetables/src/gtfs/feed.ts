@@ -83,7 +83,7 @@ export async function readFeed(
   facts: FeedFacts,
   report: (message: string) => void
 ): Promise<Feed> {
-  const source = await openSource(path);
+  const source = await openSource(path, facts.innerZip);
   try {
     const findStop = await readStops(source, facts);
     const trips = await readTrips(source, facts, findStop, report);

@@ -3,13 +3,14 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import { BuildError, placeError } from '../buildError';
 
-/** Per table, unpacked. Big US bus feeds run to hundreds of megabytes. */
-export const MAX_TABLE_BYTES = 2e9;
+/** Per file, unpacked. Big US bus feeds run to hundreds of megabytes. */
+const MAX_FILE_BYTES = 2e9;
 
 interface Table {
   /** Its path within the feed. */
@@ -54,10 +55,14 @@ async function* unzip(
     throw new Error('the zip is damaged (wrong checksum). Download it again.');
 }
 
-function listZip(path: string): Promise<Listing> {
+/** From a path, or from the bytes of a zip that was inside another. */
+function listZip(input: string | Buffer): Promise<Listing> {
   return new Promise((resolve, reject) => {
-    yauzl.open(path, { autoClose: false }, (error, zip) => {
-      if (error) return reject(error);
+    const list = (error: Error | null, zip: yauzl.ZipFile): void => {
+      if (error)
+        return reject(
+          new Error(`it is not a whole zip file. ${error.message}`)
+        );
       const files: Table[] = [];
       zip.on('error', reject);
       zip.on('entry', (entry: yauzl.Entry) =>
@@ -68,8 +73,20 @@ function listZip(path: string): Promise<Listing> {
         })
       );
       zip.on('end', () => resolve({ files, close: () => zip.close() }));
-    });
+    };
+    if (typeof input === 'string')
+      yauzl.open(input, { autoClose: false }, list);
+    else yauzl.fromBuffer(input, list);
   });
+}
+
+function refuseHuge(path: string, files: Table[]): void {
+  const huge = files.find(file => file.bytes > MAX_FILE_BYTES);
+  if (huge)
+    throw new BuildError(
+      join(path, huge.name),
+      `it is over the limit of ${MAX_FILE_BYTES / 1e9} GB for one file of a feed.`
+    );
 }
 
 /** The tables beside stop_times.txt, which may sit in a folder of the feed. */
@@ -77,10 +94,7 @@ function findTables(path: string, files: Table[]): Source['tables'] {
   const fileName = (file: Table): string => basename(file.name).toLowerCase();
   const anchors = files.filter(file => fileName(file) === 'stop_times.txt');
   if (anchors.length === 0)
-    throw new BuildError(
-      path,
-      'stop_times.txt is missing. If this holds further zips, use the one with the rail lines.'
-    );
+    throw new BuildError(path, 'stop_times.txt is missing.');
   if (anchors.length > 1)
     throw new BuildError(
       path,
@@ -88,24 +102,29 @@ function findTables(path: string, files: Table[]): Source['tables'] {
     );
   const folder = dirname(anchors[0].name);
   const tables = files.filter(file => dirname(file.name) === folder);
-  const huge = tables.find(file => file.bytes > MAX_TABLE_BYTES);
-  if (huge)
-    throw new BuildError(
-      join(path, huge.name),
-      `it is over the limit of ${MAX_TABLE_BYTES / 1e9} GB for one table.`
-    );
   return new Map(tables.map(file => [fileName(file), file]));
 }
 
-export async function openSource(path: string): Promise<Source> {
-  let listing: Listing | undefined;
+/** innerZip names the feed within a download that holds several. */
+export async function openSource(
+  path: string,
+  innerZip?: string
+): Promise<Source> {
+  let outer: Listing | undefined;
   try {
     const list = (await stat(path)).isDirectory() ? listFolder : listZip;
-    listing = await list(path);
-    const tables = findTables(path, listing.files);
-    return { path, tables, close: listing.close };
+    outer = await list(path);
+    let { files } = outer;
+    refuseHuge(path, files);
+    const inner = files.find(file => basename(file.name) === innerZip);
+    if (inner) {
+      path = join(path, inner.name);
+      ({ files } = await listZip(await buffer(inner.chunks())));
+      refuseHuge(path, files);
+    }
+    return { path, tables: findTables(path, files), close: outer.close };
   } catch (error) {
-    listing?.close();
+    outer?.close();
     throw placeError(path, error);
   }
 }
