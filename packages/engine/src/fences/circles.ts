@@ -24,9 +24,9 @@ export const LADDER_M = [
  */
 type Kind = 'station' | 'leave' | 'enter';
 
-/** To the metre, so that a station moved by a new pack gets a new id. */
+/** The centre is part of the id: platforms differ, and a new pack may move one. */
 const spell = (degrees: number): string =>
-  Math.round(degrees * 1e5).toString(36);
+  Math.round(degrees * 1e7).toString(36);
 
 export function circle(
   kind: Kind,

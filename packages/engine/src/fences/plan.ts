@@ -153,8 +153,9 @@ export function planFences(
     anchor,
     most
   );
+  // Both small circles, so that drifting about indoors needs no new plan.
   const close = nearest.filter(
-    stop => stop.distanceM < stop.station.radiusM + NOISE_M
+    stop => stop.distanceM < stop.station.radiusM + 2 * NOISE_M
   );
   const fences = fill(
     needed,

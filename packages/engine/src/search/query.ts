@@ -3,11 +3,12 @@
 
 import { distance } from 'fastest-levenshtein';
 import type { StationIndex } from './stationIndex';
-import { isNumber, NICKNAMES, OPTIONAL_WORDS, wordsOf } from './words';
+import { isNumber, isOptional, reworded, wordsOf } from './words';
 
 /** Longer than any station's name. The rest of a paste is not read. */
 const MAX_LETTERS = 100;
 const MAX_WORDS = 10;
+const MAX_CUTS = 4;
 
 /** How well a typed word fits a station's. */
 export const EXACT = 1;
@@ -49,7 +50,11 @@ function slipFit(word: string, swaps: string[], spelling: string): number {
     : 0;
 }
 
-function termFor(index: StationIndex, word: string, last: boolean): Term {
+function fitsOf(
+  index: StationIndex,
+  word: string,
+  last: boolean
+): Float32Array {
   const fits = new Float32Array(index.wordCount);
   const number = isNumber(word);
   // A finished "14" does not mean 145, and no number is a slip for another.
@@ -73,7 +78,17 @@ function termFor(index: StationIndex, word: string, last: boolean): Term {
       fit = slipFit(word, swaps, spelling);
     if (fit) for (const id of ids) fits[id] = Math.max(fits[id], fit);
   });
-  return { fits, optional: OPTIONAL_WORDS.has(word) };
+  return fits;
+}
+
+function termsOf(index: StationIndex, words: string[]): Term[] {
+  const optional = words.map((word, i) => isOptional(word, words[i + 1]));
+  // In "park street", the first word is all there is to go on.
+  if (optional.every(Boolean)) optional[0] = false;
+  return words.map((word, i) => ({
+    fits: fitsOf(index, word, i === words.length - 1),
+    optional: optional[i],
+  }));
 }
 
 /** Mends spaces that should not be there: "la salle", "forty second". */
@@ -93,17 +108,31 @@ function joined(words: string[], known: string[]): string[] {
 const begins = (start: string, known: string[]): boolean =>
   known.some(spelling => spelling.startsWith(start));
 
-/** Mends missing spaces: "timessquare", "86q". Null when it cannot. */
-function parted(word: string, known: string[], cuts: number): string[] | null {
+/** Cuts a word into known ones, the last perhaps unfinished. Null when it cannot. */
+function cutUp(word: string, known: string[], cuts: number): string[] | null {
   if (begins(word, known)) return [word];
   for (let at = word.length - 1; at > 0 && cuts > 0; at--) {
     const head = word.slice(0, at);
     const withinNumber = isNumber(word[at - 1]) && isNumber(word[at]);
     if (withinNumber || !known.includes(head)) continue;
-    const rest = parted(word.slice(at), known, cuts - 1);
+    const rest = cutUp(word.slice(at), known, cuts - 1);
     if (rest) return [head, ...rest];
   }
   return null;
+}
+
+/** Mends missing spaces: "timessquare", "86q", and the lines in "86 st 456". */
+function parted(word: string, place: number, known: string[]): string[] {
+  const parts = cutUp(word, known, MAX_CUTS) ?? [];
+  if (parts.length === 1) return parts;
+  // Any nonsense can be cut into single letters.
+  if (parts.some(part => part.length > 2 || isNumber(part))) return parts;
+  const letters = [...new Set(word)];
+  const areLines =
+    place > 0 &&
+    letters.length === word.length &&
+    letters.every(letter => known.includes(letter));
+  return areLines ? letters : [word];
 }
 
 /** Each way of reading a query, as its terms. None for a blank one. */
@@ -116,18 +145,14 @@ export function readQuery(index: StationIndex, query: string): Term[][] {
   const known = [...index.spellings.keys()];
   const readings = [
     typed,
-    typed.flatMap(word => wordsOf(NICKNAMES.get(word) ?? word)),
+    reworded(typed),
     joined(
-      typed.filter(word => word !== 'and'),
+      reworded(typed).filter(word => word !== 'and'),
       known
     ),
-    typed.flatMap(word => parted(word, known, 4) ?? word),
+    typed.flatMap((word, place) => parted(word, place, known)),
   ];
   return [...new Set(readings.map(words => words.join(' ')))]
     .filter(Boolean)
-    .map(reading =>
-      reading
-        .split(' ')
-        .map((word, i, all) => termFor(index, word, i === all.length - 1))
-    );
+    .map(reading => termsOf(index, reading.split(' ')));
 }

@@ -8,10 +8,15 @@ import { indexOf } from './stationIndex';
 import type { Entry } from './stationIndex';
 
 /** What a word is worth outside the name being compared, where it is worth 1. */
-const WORTH = { badge: 0.9, otherName: 0.8, extra: 0.45 };
+const WORTH = { badge: 0.9, otherName: 0.8, initials: 0.7, extra: 0.45 };
 
 /** Small enough to order only stations whose words fit about equally. */
-const BONUS = { wholeName: 0.12, sameOrder: 0.05, shownName: 0.02, line: 0.01 };
+const BONUS = {
+  wholeName: 0.15,
+  sameOrder: 0.05,
+  shownName: 0.045,
+  line: 0.005,
+};
 
 /** Past this many lines a station is simply a big one. */
 const MOST_LINES = 8;
@@ -23,12 +28,27 @@ function bestFit({ fits }: Term, words: number[]): number {
   return best;
 }
 
-/** Above 0 when no more than `spare` of the terms are missing from the station. */
+/** How well a term fits a station apart from one of its names. */
+function fitBeside(entry: Entry, name: number[], term: Term): number {
+  let fit = Math.max(
+    WORTH.badge * bestFit(term, entry.badges),
+    WORTH.initials * bestFit(term, entry.initials)
+  );
+  for (const other of entry.names)
+    if (other !== name)
+      fit = Math.max(fit, WORTH.otherName * bestFit(term, other));
+  return fit;
+}
+
+/**
+ * 0 for no match. When lenient, one term may be missing if another is exact,
+ * and any number if the whole name is there, as in a pasted address.
+ */
 function scoreName(
   entry: Entry,
   name: number[],
   terms: Term[],
-  spare: number
+  lenient: boolean
 ): number {
   // Each word of the name answers one term, so "7 av 7" asks for the 7 train.
   const unused = name.slice();
@@ -39,41 +59,44 @@ function scoreName(
   let telling = 0;
   for (const term of terms) {
     const inName = bestFit(term, unused);
-    let fit = Math.max(
-      WORTH.badge * bestFit(term, entry.badges),
-      WORTH.extra * bestFit(term, entry.extras)
-    );
-    for (const other of entry.names)
-      if (other !== name)
-        fit = Math.max(fit, WORTH.otherName * bestFit(term, other));
-    if (inName > 0 && inName >= fit) {
+    const own = Math.max(inName, fitBeside(entry, name, term));
+    if (own > 0 && own === inName) {
       const at = unused.findIndex(word => term.fits[word] === inName);
-      unused[at] = -1;
+      // The "e" of "e 86 st" begins "eighty", and must not use it up.
+      if (inName === EXACT) unused[at] = -1;
       if (at === used++) inOrder++;
-      fit = inName;
     }
-    if (!term.optional) {
-      if (fit === 0 && ++missing > spare) return 0;
-      telling = Math.max(telling, inName);
-    }
+    const fit = Math.max(own, WORTH.extra * bestFit(term, entry.extras));
     total += fit;
+    if (term.optional) continue;
+    if (fit === 0 && !lenient) return 0;
+    if (fit === 0) missing++;
+    telling = Math.max(telling, own);
   }
-  if (total === 0 || (missing > 0 && telling < EXACT)) return 0;
+  const matches =
+    missing === 0
+      ? lenient || telling > 0
+      : telling === EXACT && (missing === 1 || used >= name.length);
+  if (!matches) return 0;
   return (
     (total + BONUS.sameOrder * inOrder) / terms.length +
-    (BONUS.wholeName * used) / name.length +
+    BONUS.wholeName * Math.min(used / name.length, 1) +
     (name === entry.names[0] ? BONUS.shownName : 0) +
     BONUS.line * Math.min(entry.badges.length, MOST_LINES)
   );
 }
 
-function rank(entries: Entry[], readings: Term[][], spare: number): Station[] {
+function rank(
+  entries: Entry[],
+  readings: Term[][],
+  lenient: boolean
+): Station[] {
   const found: { station: Station; score: number; place: number }[] = [];
   entries.forEach((entry, place) => {
     let score = 0;
     for (const terms of readings)
       for (const name of entry.names)
-        score = Math.max(score, scoreName(entry, name, terms, spare));
+        score = Math.max(score, scoreName(entry, name, terms, lenient));
     if (score > 0) found.push({ station: entry.station, score, place });
   });
   return found
@@ -86,7 +109,7 @@ export function searchStations(map: NetworkMap, query: string): Station[] {
   const index = indexOf(map);
   const readings = readQuery(index, query);
   if (readings.length === 0) return index.entries.map(entry => entry.station);
-  const found = rank(index.entries, readings, 0);
-  // Riders add a word the timetable lacks: "midway airport".
-  return found.length > 0 ? found : rank(index.entries, readings, 1);
+  const found = rank(index.entries, readings, false);
+  // Riders add a word the timetable lacks: "midway airport". Or they give only a borough.
+  return found.length > 0 ? found : rank(index.entries, readings, true);
 }

@@ -12,7 +12,8 @@ export interface Entry {
   names: number[][];
   /** Its lines' badges. */
   badges: number[];
-  /** Its initials, its lines' names and its hint. */
+  initials: number[];
+  /** Its lines' names and its hint, which narrow a search but start none. */
   extras: number[];
 }
 
@@ -71,8 +72,8 @@ function buildIndex(map: NetworkMap): StationIndex {
         station,
         names: names.map(name => name.words),
         badges: lines.map(line => badgeOf(line.badge)),
+        initials: names.flatMap(name => name.initials),
         extras: [
-          ...names.flatMap(name => name.initials),
           ...lines.flatMap(line => read(line.name).words),
           ...read(station.hint ?? '').words,
         ],

@@ -38,15 +38,36 @@ export function spellingsOf(word: string): string[] {
 }
 
 /** Words that say nothing of which station is meant, so none need have them. */
-export const OPTIONAL_WORDS: ReadonlySet<string> = new Set([
+const OPTIONAL_WORDS = new Set([
   ...wordsOf('a and at of on the to line stop train subway trolley metro bart'),
   ...Object.keys(PLACE_KINDS).flatMap(kind => spellingsOf(kind.toLowerCase())),
 ]);
 
-/** Names in everyday use that neither a prefix nor initials would find. */
-export const NICKNAMES: ReadonlyMap<string, string> = new Map([
-  ['dtx', 'downtown crossing'],
-  ['gct', 'grand central'],
-  ['noho', 'north hollywood'],
-  ['sfo', 'san francisco international airport'],
-]);
+const COMPASS = new Set(
+  ['east', 'west', 'north', 'south'].flatMap(spellingsOf)
+);
+
+/** "East 86th" is the street's name on the corner, but not the station's. */
+export const isOptional = (word: string, next = ''): boolean =>
+  OPTIONAL_WORDS.has(word) || (COMPASS.has(word) && isNumber(next));
+
+/** Everyday ways of speaking that neither a prefix nor initials would find. */
+const SAYINGS: Record<string, string> = {
+  'a hundred': 'one hundred',
+  dtx: 'downtown crossing',
+  gct: 'grand central',
+  'los angeles': 'la',
+  noho: 'north hollywood',
+  'one oh': 'one hundred',
+  sf: 'san francisco',
+  sfo: 'san francisco international airport',
+  wtc: 'world trade center',
+};
+
+const SAYING = new RegExp(`\\b(${Object.keys(SAYINGS).join('|')})\\b`, 'g');
+
+export const reworded = (words: string[]): string[] =>
+  words
+    .join(' ')
+    .replace(SAYING, saying => SAYINGS[saying])
+    .split(' ');

@@ -43,6 +43,7 @@ export const OTHER_WORDS: Record<string, string[]> = {
   Court: ['ct'],
   Crossing: ['xing'],
   Fort: ['ft'],
+  Government: ['gov', 'govt'],
   Heights: ['hts'],
   International: ['intl'],
   Junior: ['jr'],

@@ -1,0 +1,85 @@
+// Station search on the real packs.
+
+import { shelf } from '@stop-alarm/timetables';
+import { mapNetwork } from '../network/networkMap';
+import { spokenName } from '../speech/spokenName';
+import { searchStations } from './searchStations';
+import { QUERIES } from './testing/queries';
+
+const maps = Object.fromEntries(
+  shelf.networks.map(({ id }) => [id, mapNetwork(shelf.load(id))])
+);
+const names = (networkId, query) =>
+  searchStations(maps[networkId], query).map(station => station.name);
+
+describe.each(Object.entries(maps))('%s', (networkId, map) => {
+  test.each(QUERIES[networkId].map(([query, ...meant]) => [query, meant]))(
+    '"%s" has its station in the top three',
+    (query, [name, badge]) => {
+      const top = searchStations(map, query)
+        .slice(0, 3)
+        .filter(
+          ({ lines }) =>
+            !badge || lines.some(id => map.lines.get(id).badge === badge)
+        );
+      expect(top.map(station => station.name)).toContain(name);
+    }
+  );
+
+  test('a station is found by each of its names, and its shown name comes first', () => {
+    const lost = map.pack.stations.filter(
+      station =>
+        spokenName(searchStations(map, station.name)[0].name) !==
+          spokenName(station.name) ||
+        ![station.name, ...(station.otherNames ?? [])].every(name =>
+          searchStations(map, name).includes(station)
+        )
+    );
+    expect(lost.map(station => station.name)).toEqual([]);
+  });
+
+  test('a blank query lists every station', () => {
+    expect(new Set(searchStations(map, ' \n'))).toEqual(
+      new Set(map.pack.stations)
+    );
+  });
+});
+
+test('name order counts: 8 St, 14 St, 103 St, then letters', () => {
+  const order = ['8 St-NYU', '14 St-Union Sq', '103 St', 'Astor Pl', 'York St'];
+  const listed = names('nyc', '').filter(name => order.includes(name));
+  expect([...new Set(listed)]).toEqual(order);
+});
+
+test.each([
+  ['nyc', '42nd street', 'Times Sq-42 St'],
+  ['nyc', 'forty second street', 'Times Sq-42 St'],
+  ['nyc', 'saint george', 'St George'],
+  ['chicago', 'clark and lake', 'Clark/Lake'],
+  ['boston', 'harvard square station', 'Harvard'],
+])('in %s, no keystroke of "%s" loses the station', (network, query, name) => {
+  const typing = Array.from(query, (_, i) => query.slice(0, i + 1));
+  expect(typing.filter(text => !names(network, text).includes(name))).toEqual(
+    []
+  );
+});
+
+test('a station is not listed for being next to the one asked for', () => {
+  expect(names('chicago', 'logan square')).toEqual(['Logan Square']);
+});
+
+test('a number is never taken for a slip of another', () => {
+  expect(names('nyc', '104th st')).toEqual(['104 St', '104 St']);
+});
+
+test.each(['zzzz', 'xyzzy street', '999', '地铁', 'constructor'])(
+  '"%s" matches nothing',
+  query => expect(names('nyc', query)).toEqual([])
+);
+
+test('only the start of a very long paste is read', () => {
+  expect(names('nyc', `bowling green${' '.repeat(1e6)}fulton`)).toEqual([
+    'Bowling Green',
+  ]);
+  expect(names('nyc', 'st'.repeat(1e6))).toEqual([]);
+});
