@@ -23,14 +23,19 @@ import {
 
 const twoNetworks = [toyNetwork(), toyNetwork({ id: 'other' })];
 
-test('one network alone is built, with progress and a word on unlisted rail', async () => {
-  const feed = { ...TOY, ...withRows('routes.txt', 'new,1', 'bus,3') };
+test('one network alone is built, with progress and a word on what is left out', async () => {
+  const feed = {
+    ...TOY,
+    ...withRows('routes.txt', 'new,1', 'bus,3'),
+    ...withRows('trips.txt', 'r,week,t2', 'r,week,t3'),
+  };
   const job = jobFor(inFolder('toy', feed), twoNetworks);
   await buildPacks(job);
   expect(readdirSync(job.packsDir)).toEqual(['toy.json']);
   expect(job.report.mock.calls.flat()).toEqual([
     expect.stringContaining('toy: reading'),
     'toy: left out rail route "new", which no line lists',
+    expect.stringContaining('toy: left out 2 trips that have no stops'),
     'Toy metro: 4 stations, 2 patterns, 6 hops (0 estimated)',
   ]);
 });

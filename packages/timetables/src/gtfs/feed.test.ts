@@ -56,6 +56,7 @@ describe('the same pack comes from', () => {
         ...rows.reverse(),
       ]),
       'extra columns': eachTable(rows => rows.map(row => [...row, 'note'])),
+      'degrees with an exponent': edited('stops.txt', '40.009', '4.0009E+01'),
       'hours of one digit': eachFile(text => text.replace(/,0(\d:)/g, ',$1')),
       'decomposed accents': eachFile(text => text.normalize('NFD')),
       'times past midnight': timetable(NORTH.replaceAll('@08', '@25'), SOUTH),
@@ -210,6 +211,8 @@ describe('a broken feed is refused', () => {
       calls('stop_id', 'stop'),
     ],
     ['stop_times.txt, line 3: it is not valid CSV', calls(',b,', ',"b,')],
+    ['stop_times.txt: it has no row for any train', calls(/\n.*/s, '')],
+    ['line 2: stop_id "a\\u001b" is not', calls(',a,', ',a\u001b,')],
     ['stop_times.txt: the file is empty', { 'stop_times.txt': '' }],
     [
       'stop_times.txt: no train runs on Red Line',

@@ -63,6 +63,10 @@ export const date = v.pipe(
 
 export const degrees = (limit: number): v.GenericSchema<string, number> =>
   v.pipe(
-    shaped(/^[-+]?\d+(\.\d*)?$/, 'must be degrees, such as 40.75', Number),
+    shaped(
+      /^[-+]?\d+(\.\d*)?(e[-+]?\d+)?$/i,
+      'must be degrees, such as 40.75',
+      Number
+    ),
     v.check(value => Math.abs(value) <= limit, `must be within ±${limit}`)
   );

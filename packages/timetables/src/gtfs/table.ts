@@ -59,7 +59,11 @@ export function tableError(
   line?: number
 ): BuildError {
   const name = source.tables.get(file)?.name ?? file;
-  return new BuildError(join(source.path, name), cause, line);
+  // A quoted value may hold a line break or a terminal's escape code.
+  const shown = cause.replace(/\p{Cc}/gu, char =>
+    JSON.stringify(char).slice(1, -1)
+  );
+  return new BuildError(join(source.path, name), shown, line);
 }
 
 /** Where each wanted column sits in a row, or -1. */

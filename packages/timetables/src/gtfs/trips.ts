@@ -206,5 +206,12 @@ export async function readTrips(
   await readCalls(source, index, findStop);
   const trips = [...index.values()].filter(trip => trip !== null);
   for (const trip of trips) orderCalls(source, trip.calls);
-  return trips.filter(trip => trip.calls.length > 0);
+  const calling = trips.filter(trip => trip.calls.length > 0);
+  if (calling.length === 0)
+    throw tableError(source, 'stop_times.txt', 'it has no row for any train.');
+  if (calling.length < trips.length)
+    report(
+      `left out ${trips.length - calling.length} trips that have no stops: check that stop_times.txt is whole`
+    );
+  return calling;
 }
