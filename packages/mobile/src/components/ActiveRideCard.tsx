@@ -46,9 +46,7 @@ export default function ActiveRideCard(): ReactElement | null {
       <RouteStrip
         from={{
           title: nameOf(ride.stationId),
-          detail: ride.estimated
-            ? 'Estimated position'
-            : 'Current or last stop',
+          detail: ride.estimated ? 'Your train · estimated' : 'Your train',
         }}
         to={
           next && {

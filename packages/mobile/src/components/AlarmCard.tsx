@@ -30,7 +30,9 @@ export default function AlarmCard({ onSwitch }: Props): ReactElement {
   const empty = useAlarmState(state => state.saved.length === 0);
   const on = useAlarmState(state => state.settings.alarmEnabled);
   const status = useAlarmState(state => state.ride.status);
+  const unhindered = useAlarmState(state => state.obstacles.length === 0);
   const { name, dot } = STATUSES[status];
+  const armed = on && status === 'idle';
 
   return (
     <View style={[card, LAYOUT.stack, styles.card]}>
@@ -49,7 +51,12 @@ export default function AlarmCard({ onSwitch }: Props): ReactElement {
           {name}
         </AppText>
       </View>
-      {on && status === 'idle' && (
+      {armed && unhindered && (
+        <AppText variant="detail" tone="muted">
+          Starts by itself when you walk into a station.
+        </AppText>
+      )}
+      {armed && (
         <Button
           label="Start ride now"
           look="tinted"

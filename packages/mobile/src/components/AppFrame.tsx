@@ -30,6 +30,7 @@ export default function AppFrame({
 
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       style={[LAYOUT.fill, { backgroundColor: palette.page }]}
     >

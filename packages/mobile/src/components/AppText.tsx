@@ -1,7 +1,7 @@
 // Text in one of the theme's type styles and inks.
 
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { webOnly } from '../helpers/webOnly';
@@ -29,8 +29,13 @@ export default function AppText({
       role={level && 'heading'}
       {...webOnly({ 'aria-level': level })}
       maxFontSizeMultiplier={large ? LARGE_TYPE_MAX_SCALE : undefined}
-      style={[TYPE[variant], { color: palette[tone] }, style]}
+      style={[styles.text, TYPE[variant], { color: palette[tone] }, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // In a row, text would otherwise run off the edge instead of wrapping.
+  text: { maxWidth: '100%' },
+});

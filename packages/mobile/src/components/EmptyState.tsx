@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',
     gap: SPACE.xs,
-    paddingTop: SPACE.xxl,
+    paddingTop: SPACE.xl,
     paddingHorizontal: SPACE.lg,
   },
   title: { marginTop: SPACE.md },

@@ -1,9 +1,10 @@
 // An icon on a square tile: grey beside a card's text, or large and blue at the
-// head of a page.
+// head of a page. It gives way to the words when they need the room.
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
+import { useRoomy } from '../hooks/useRoomy';
 import { RADIUS, SIZE } from '../theme';
 import Icon from './Icon';
 import type { IconName } from './Icon';
@@ -13,8 +14,10 @@ interface Props {
   hero?: boolean;
 }
 
-export default function IconTile({ name, hero }: Props): ReactElement {
+export default function IconTile({ name, hero }: Props): ReactElement | null {
   const palette = usePalette();
+  if (!useRoomy()) return null;
+
   const backgroundColor = hero ? palette.accentTint : palette.fill;
   return (
     <View style={[styles.tile, hero && styles.hero, { backgroundColor }]}>

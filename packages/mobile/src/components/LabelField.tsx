@@ -30,7 +30,7 @@ export default function LabelField({ label, onChange }: Props): ReactElement {
       <TextInput
         aria-label="Label (optional)"
         {...webOnly({ 'aria-invalid': tooLong })}
-        placeholder="Home, Work, Gym…"
+        placeholder="Such as Home"
         placeholderTextColor={palette.muted}
         value={label}
         onChangeText={onChange}
@@ -43,6 +43,7 @@ export default function LabelField({ label, onChange }: Props): ReactElement {
           {
             color: palette.ink,
             backgroundColor: palette.card,
+            outlineColor: tooLong ? palette.danger : palette.accent,
             borderColor: tooLong ? palette.danger : palette.outline,
           },
         ]}

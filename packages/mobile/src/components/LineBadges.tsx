@@ -4,7 +4,7 @@
 import type { NetworkMap, Station } from '@stop-alarm/engine';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { inkOn } from '../helpers/contrast';
+import { badgeColours } from '../helpers/contrast';
 import { badgesOf } from '../helpers/stationText';
 import { RADIUS, SIZE, SPACE, TYPE } from '../theme';
 import AppText from './AppText';
@@ -16,14 +16,19 @@ interface Props {
 
 export default function LineBadges({ station, map }: Props): ReactElement {
   return (
-    <View style={styles.badges}>
-      {badgesOf(station, map).map(({ id, badge, color }) => (
-        <View key={id} style={[styles.badge, { backgroundColor: color }]}>
-          <Text style={[TYPE.badge, { color: inkOn(color) }]}>{badge}</Text>
-        </View>
-      ))}
+    <View style={[styles.wrap, styles.marks]}>
+      <View style={styles.wrap}>
+        {badgesOf(station, map).map(({ id, badge, color }) => {
+          const { ground, ink } = badgeColours(color);
+          return (
+            <View key={id} style={[styles.badge, { backgroundColor: ground }]}>
+              <Text style={[TYPE.badge, { color: ink }]}>{badge}</Text>
+            </View>
+          );
+        })}
+      </View>
       {station.hint && (
-        <AppText variant="detail" tone="muted" style={styles.hint}>
+        <AppText variant="detail" tone="muted">
           {station.hint}
         </AppText>
       )}
@@ -32,19 +37,20 @@ export default function LineBadges({ station, map }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badges: {
+  wrap: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.xs,
   },
+  marks: { columnGap: SPACE.sm },
   badge: {
     minWidth: SIZE.badge,
     minHeight: SIZE.badge,
-    paddingHorizontal: SPACE.xs + SIZE.stroke,
+    paddingHorizontal: SPACE.xs + SIZE.border,
     borderRadius: RADIUS.badge,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  hint: { flexShrink: 1, marginLeft: SIZE.stroke },
 });

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { NOT_SERVED, ROLE_NAMES } from '../config/wording';
 import { useNetworkMap } from '../context/AlarmContext';
 import { phrase, readStation } from '../helpers/stationText';
-import { useRoomy } from '../hooks/useRoomy';
 import { useSurfaces } from '../hooks/useSurfaces';
 import { LAYOUT } from '../theme';
 import AppText from './AppText';
@@ -27,7 +26,6 @@ export default function SavedStationCard({
 }: Props): ReactElement {
   const map = useNetworkMap();
   const { card } = useSurfaces();
-  const roomy = useRoomy();
   const station = map.stations.get(stationId);
   const transfer = role === 'transfer';
   const overline = [label, transfer && ROLE_NAMES.transfer].filter(Boolean);
@@ -43,7 +41,7 @@ export default function SavedStationCard({
       onPress={onPress}
       style={[card, LAYOUT.row]}
     >
-      {roomy && <IconTile name={station ? icon : 'warning'} />}
+      <IconTile name={station ? icon : 'warning'} />
       <View style={[LAYOUT.fill, LAYOUT.tightStack]}>
         <View>
           {overline.length > 0 && (

@@ -27,7 +27,7 @@ export default function SearchField({
       <TextInput
         role="searchbox"
         aria-label="Search stations"
-        placeholder="Search stations"
+        placeholder="Search"
         placeholderTextColor={palette.muted}
         value={query}
         onChangeText={onChange}
@@ -36,7 +36,11 @@ export default function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[TYPE.input, styles.input, { color: palette.ink }]}
+        style={[
+          TYPE.input,
+          styles.input,
+          { color: palette.ink, outlineColor: palette.accent },
+        ]}
       />
       {query !== '' && (
         <View style={styles.clear}>

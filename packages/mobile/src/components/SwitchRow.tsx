@@ -28,6 +28,7 @@ export default function SwitchRow({
     <Tappable
       role="switch"
       aria-label={caption.title}
+      accessibilityHint={caption.detail}
       aria-checked={on}
       disabled={disabled}
       onPress={() => onChange(!on)}

@@ -2,7 +2,7 @@
 
 import { shelf } from '@stop-alarm/timetables';
 import { PALETTES } from '../theme';
-import { contrast, inkOn } from './contrast';
+import { badgeColours, contrast } from './contrast';
 
 const PLAIN = ['page', 'card'];
 const GROUNDS_OF = {
@@ -33,6 +33,10 @@ test.each(Object.entries(PALETTES))(
 );
 
 test.each(shelf.networks)('every badge in $id reads', ({ id }) => {
-  for (const { color } of shelf.load(id).lines)
-    expect(contrast(inkOn(color), color)).toBeGreaterThanOrEqual(4.5);
+  for (const { color } of shelf.load(id).lines) {
+    const { ground, ink } = badgeColours(color);
+    expect(contrast(ink, ground)).toBeGreaterThanOrEqual(4.5);
+    // Still recognisably the line's colour.
+    expect(contrast(color, ground)).toBeLessThan(1.4);
+  }
 });

@@ -21,7 +21,9 @@ import {
   useAlarmState,
   useNetworkMap,
 } from '../context/AlarmContext';
+import { useRoomy } from '../hooks/useRoomy';
 import { useSave } from '../hooks/useSave';
+import { useSurfaces } from '../hooks/useSurfaces';
 import type { ScreenProps } from '../navigation/types';
 import { LAYOUT, SPACE } from '../theme';
 
@@ -30,6 +32,8 @@ export default function HomeScreen({
 }: ScreenProps<'Home'>): ReactElement {
   const alarm = useAlarm();
   const { network } = useNetworkMap().pack;
+  const roomy = useRoomy();
+  const { ruled } = useSurfaces();
   const { problem, save } = useSave();
   const saved = useAlarmState(state => state.saved);
   const obstacles = useAlarmState(state => state.obstacles);
@@ -49,14 +53,16 @@ export default function HomeScreen({
   }
 
   const header = (
-    <View style={[LAYOUT.row, styles.header]}>
+    <View style={[ruled, LAYOUT.row, styles.header]}>
       <View style={LAYOUT.fill}>
         <AppText variant="title" level={1}>
           {APP_NAME}
         </AppText>
-        <AppText variant="detail" tone="muted">
-          {network.name}
-        </AppText>
+        {roomy && (
+          <AppText variant="detail" tone="muted">
+            {network.name}
+          </AppText>
+        )}
       </View>
       <IconButton
         icon="settings"
@@ -116,8 +122,6 @@ export default function HomeScreen({
 
 const styles = StyleSheet.create({
   header: {
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.xs,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.sm,
   },

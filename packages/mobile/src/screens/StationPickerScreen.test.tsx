@@ -20,7 +20,7 @@ test('a line with a name puts that station first', async () => {
 
 test('a search with no match says so, and clearing it brings the list back', async () => {
   const all = rowNames();
-  await type('Search stations', 'zzzzzz');
+  await type('Search stations', 'xylophone');
   expect(screen.getByText('No station matches')).toBeVisible();
   expect(rowNames()).toEqual([]);
 
