@@ -30,3 +30,10 @@ body,
 #root {
   display: flex;
 }
+
+.app {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  min-height: 0;
+}

@@ -1,15 +1,28 @@
-// Runs the app in a browser, on the simulator's local phone.
+// Runs the app in a browser, on the simulator's local phone. With ?bare in the
+// address, the app has the window to itself.
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAlarm } from '@stop-alarm/engine';
-import { createLocalPhone } from '@stop-alarm/simulator';
-import { shelf } from '@stop-alarm/timetables';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { PaletteProvider } from '../src/context/PaletteContext';
+import Preview from './panel/Preview';
+import { alarm, phone, ready } from './rig';
 import './base.css';
 
-const phone = createLocalPhone({ storage: AsyncStorage, startAt: Date.now() });
-const alarm = createAlarm(phone.ports, shelf);
+// For the browser's console and the browser tests.
 Object.assign(window, { preview: { alarm, phone } });
 
-createRoot(document.getElementById('root')!).render(<App alarm={alarm} />);
+const bare = new URLSearchParams(location.search).has('bare');
+
+void ready.then(() =>
+  createRoot(document.getElementById('root')!).render(
+    bare ? (
+      <main className="app">
+        <App alarm={alarm} />
+      </main>
+    ) : (
+      <PaletteProvider>
+        <Preview />
+      </PaletteProvider>
+    )
+  )
+);

@@ -202,6 +202,8 @@ export class Outing {
     const stray = named.find(ref => !calls.some(call => isNamed(call, ref)));
     if (stray) throw new Error(`This ride does not call at ${stray}.`);
 
+    // An outing that opens with a ride opens on the platform.
+    if (!this.trail.begun) this.trail.setting = onPlatform(calls[0]);
     this.trail.begin(calls[0].platform);
     const { stationId } = this.trail.setting;
     if (stationId && stationId !== calls[0].station.id)

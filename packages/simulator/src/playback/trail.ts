@@ -27,6 +27,10 @@ export class Trail {
     return this.moments.length * MOMENT_SEC;
   }
 
+  get begun(): boolean {
+    return this.at !== null;
+  }
+
   get position(): Point {
     if (this.at) return this.at;
     throw new Error('An outing starts with startAt, walkIn, ride or drive.');
