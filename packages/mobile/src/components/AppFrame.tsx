@@ -30,7 +30,6 @@ export default function AppFrame({
 
   return (
     <KeyboardAvoidingView
-      role="main"
       behavior="padding"
       style={[LAYOUT.fill, { backgroundColor: palette.page }]}
     >
