@@ -21,7 +21,7 @@ export default function EmptyState({
   return (
     <View style={styles.empty}>
       <IconTile name={icon} hero />
-      <AppText variant="heading" style={[LAYOUT.centredText, styles.title]}>
+      <AppText variant="heading" style={LAYOUT.centredText}>
         {title}
       </AppText>
       <AppText variant="detail" tone="muted" style={LAYOUT.centredText}>
@@ -38,5 +38,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xl,
     paddingHorizontal: SPACE.lg,
   },
-  title: { marginTop: SPACE.md },
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useRoomy } from '../hooks/useRoomy';
-import { RADIUS, SIZE } from '../theme';
+import { RADIUS, SIZE, SPACE } from '../theme';
 import Icon from './Icon';
 import type { IconName } from './Icon';
 
@@ -38,5 +38,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  hero: { width: SIZE.hero, height: SIZE.hero, borderRadius: RADIUS.search },
+  hero: {
+    width: SIZE.hero,
+    height: SIZE.hero,
+    borderRadius: RADIUS.search,
+    marginBottom: SPACE.md,
+  },
 });

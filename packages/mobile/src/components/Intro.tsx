@@ -17,7 +17,7 @@ export default function Intro({ icon, title, text }: Props): ReactElement {
   return (
     <View style={styles.intro}>
       <IconTile name={icon} hero />
-      <AppText variant="display" level={1} style={styles.title}>
+      <AppText variant="display" level={1}>
         {title}
       </AppText>
       <AppText tone="muted">{text}</AppText>
@@ -27,5 +27,4 @@ export default function Intro({ icon, title, text }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   intro: { gap: SPACE.sm, paddingTop: SPACE.lg },
-  title: { marginTop: SPACE.md },
 });
