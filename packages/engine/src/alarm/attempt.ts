@@ -41,11 +41,11 @@ export function createOutlet(): Outlet {
     try {
       await call();
       mine.state = 'done';
-      // A slow "show" that lands after its "hide" would otherwise stay up.
-      if (last !== mine && last.state === 'done') void send(last.call);
     } catch {
       mine.state = 'failed';
     }
+    // A slow "show" that lands after its "hide" would otherwise stay up.
+    if (last !== mine && last.state === 'done') void send(last.call);
   }
 
   return {

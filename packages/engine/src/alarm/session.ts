@@ -39,6 +39,15 @@ export interface Session {
   refresh(): void;
 }
 
+/** The tracker looks ahead again only at its next step, but edits show at once. */
+function withoutRemoved(report: RideReport, { saved }: Goals): RideReport {
+  const { card } = report;
+  const nextId = card?.next?.stationId;
+  return card && nextId && !saved.some(each => each.stationId === nextId)
+    ? { ...report, card: { ...card, next: null } }
+    : report;
+}
+
 /** Something to switch on and off. A call that throws is made again next time. */
 function createSwitch(on: () => void, off: () => void): (to: boolean) => void {
   let isOn = false;
@@ -84,7 +93,7 @@ export function createSession(
     if (!goals) return obey();
     const step = reduceRide(ride, event, goals);
     ride = step.ride;
-    report = reportRide(ride, goals);
+    report = withoutRemoved(reportRide(ride, goals), goals);
     obey(step.due);
   }
 
@@ -102,7 +111,7 @@ export function createSession(
   function readMotion(): MotionReading | null {
     let reading: MotionReading | null = null;
     attempt(() => (reading = motion.read()));
-    return Number.isNaN(reading) ? null : reading;
+    return reading;
   }
 
   return {

@@ -17,7 +17,7 @@ import {
   describeTest,
   TEST_ALERT_ID,
 } from './wording';
-import type { Wording } from './wording';
+import type { Coming, Wording } from './wording';
 
 /** Long enough to lock the phone and put it in a pocket. */
 const TEST_DELAY_MS = 10_000;
@@ -57,11 +57,15 @@ export function createAlerter(ports: Ports): Alerter {
   const answered = new Map<string, number>();
 
   /** Null for a station that is not, or is no longer, to be alerted for. */
-  function word(due: DueAlert): Wording | null {
-    const saved = choices.saved.find(each => each.stationId === due.stationId);
-    if (!saved || !map || answered.has(due.stationId)) return null;
-    return describeAlert(due, saved, map);
+  function word(coming: Coming): Wording | null {
+    const { stationId } = coming;
+    const saved = choices.saved.find(each => each.stationId === stationId);
+    if (!saved || !map || answered.has(stationId)) return null;
+    return describeAlert(coming, saved, map);
   }
+
+  const wordBackup = (stationId: string, stopsAway = 1): Wording | null =>
+    word({ stationId, stopsAway, estimated: true });
 
   const wordTest = (): Wording =>
     describeTest(map?.stations.get(choices.saved[0]?.stationId)?.name);
@@ -75,6 +79,7 @@ export function createAlerter(ports: Ports): Alerter {
 
   function followStatus(next: typeof status): void {
     if (status === 'idle') ringer.remove(alert => alert.state !== 'active');
+    if (status === 'riding') backup.cancel();
     if (next === 'idle') answered.clear();
     status = next;
   }
@@ -85,7 +90,9 @@ export function createAlerter(ports: Ports): Alerter {
     if (ringing) return backup.cover(ringing, 0);
     if (testAt !== null)
       return backup.cover(wordTest().notice, testAt - clock.uptime());
-    const next = forecast && word({ ...forecast.alert, estimated: true });
+    const next =
+      forecast &&
+      wordBackup(forecast.alert.stationId, forecast.alert.stopsAway);
     if (next) backup.cover(next.notice, forecast.inMs);
     else backup.release();
   }
@@ -162,13 +169,7 @@ export function createAlerter(ports: Ports): Alerter {
       if (stationId === TEST_ALERT_ID) testAt = null;
       if (ringer.list().some(alert => alert.stationId === stationId)) return;
 
-      const wording = word({
-        stationId,
-        trainAtStationId: stationId,
-        stopsAway: 0,
-        secondsAway: 0,
-        estimated: true,
-      });
+      const wording = wordBackup(stationId);
       if (!wording) return;
       ringer.record(wording);
       // With no ride to tie it to, it must lapse before it can mute a later one.

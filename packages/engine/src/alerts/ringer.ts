@@ -81,7 +81,7 @@ export function createRinger(ports: Ports, announcer: Announcer): Ringer {
       add(wording, 'active');
       pulse();
       void banner(notice.stationId).send(() => notifier.showAlert(notice));
-      announcer.say(notice.stationId, wording.speech);
+      announcer.say(notice.stationId, wording.speech());
     },
     record: wording => add(wording, 'acknowledged'),
     acknowledge: stationId => end(stationId, 'acknowledged'),

@@ -10,10 +10,15 @@ import type { DueAlert } from '../tracker/types';
 /** Stands where a station's id would, so a test never uses up a real alert. */
 export const TEST_ALERT_ID = 'test-alert';
 
+/** A backup is worded long before it is read, so it cannot place the train. */
+export type Coming = Pick<DueAlert, 'stationId' | 'stopsAway' | 'estimated'> &
+  Partial<Pick<DueAlert, 'trainAtStationId'>>;
+
 export interface Wording {
   notice: AlertNotice;
   transfer: boolean;
-  speech: string;
+  /** Put off until needed, because backups are worded on every tick. */
+  speech(): string;
 }
 
 type Phrase = string | false | null;
@@ -30,27 +35,39 @@ const nameOf = (stationId: string, map: NetworkMap): string =>
 const stopsToGo = (stops: number): string =>
   `${stops} ${stops === 1 ? 'stop' : 'stops'} to go`;
 
+function whereTrainIs(
+  { stationId, trainAtStationId }: Coming,
+  map: NetworkMap
+): string {
+  if (trainAtStationId === undefined) return 'Coming up';
+  if (trainAtStationId === stationId) return 'Arriving now';
+  return `Now at ${nameOf(trainAtStationId, map)}`;
+}
+
 export function describeAlert(
-  due: DueAlert,
+  coming: Coming,
   { label, role }: Pick<SavedStation, 'label' | 'role'>,
   map: NetworkMap
 ): Wording {
-  const name = nameOf(due.stationId, map);
+  const { stationId, stopsAway, estimated } = coming;
+  const name = nameOf(stationId, map);
   const transfer = role === 'transfer';
   const change = transfer && 'Transfer';
-  const stopsLeft = due.stopsAway > 1 && stopsToGo(due.stopsAway);
-  const where =
-    due.trainAtStationId === due.stationId
-      ? 'Arriving now'
-      : `Now at ${nameOf(due.trainAtStationId, map)}`;
+  const stopsLeft = stopsAway > 1 && stopsToGo(stopsAway);
   return {
     notice: {
-      stationId: due.stationId,
+      stationId,
       title: line(`Next stop: ${name}`, change),
-      body: line(where, stopsLeft, label, due.estimated && 'estimated'),
+      body: line(
+        whereTrainIs(coming, map),
+        stopsLeft,
+        label,
+        estimated && 'estimated'
+      ),
     },
     transfer,
-    speech: sentences(`Next stop: ${spokenName(name)}`, change, stopsLeft),
+    speech: () =>
+      sentences(`Next stop: ${spokenName(name)}`, change, stopsLeft),
   };
 }
 
@@ -62,7 +79,7 @@ export function describeTest(name = 'Your station'): Wording {
       body: 'Test alert. A real one feels the same.',
     },
     transfer: false,
-    speech: sentences('Test alert', `Next stop: ${spokenName(name)}`),
+    speech: () => sentences('Test alert', `Next stop: ${spokenName(name)}`),
   };
 }
 

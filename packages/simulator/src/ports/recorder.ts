@@ -30,7 +30,8 @@ export interface Recorder {
   subscribe(listener: () => void): () => void;
   /** Does a port's asynchronous work, so that `settle` waits for what follows. */
   answer<T>(work: () => T | Promise<T>): Promise<T>;
-  settle(): Promise<void>;
+  /** Undefined when no port has been called since the last time. */
+  settle(): Promise<void> | undefined;
 }
 
 /** Longer than any chain of promises the alarm runs between two port calls. */
@@ -40,6 +41,15 @@ export function createRecorder(): Recorder {
   const listeners = new Set<() => void>();
   let calls = 0;
   let settledCalls = 0;
+
+  // Counts microtasks: a timer would stall under fake timers, and would cost a
+  // millisecond in each of a replay's million ticks.
+  async function drain(): Promise<void> {
+    while (settledCalls !== calls) {
+      settledCalls = calls;
+      for (let turn = 0; turn < QUIET_TURNS; turn++) await undefined;
+    }
+  }
 
   const recorder: Recorder = {
     seen: {
@@ -71,15 +81,7 @@ export function createRecorder(): Recorder {
       calls++;
       return work();
     },
-    // Counts microtasks: a timer would stall under fake timers, and would cost
-    // a millisecond in each of a replay's million ticks.
-    async settle() {
-      await undefined;
-      while (settledCalls !== calls) {
-        settledCalls = calls;
-        for (let turn = 0; turn < QUIET_TURNS; turn++) await undefined;
-      }
-    },
+    settle: () => (settledCalls === calls ? undefined : drain()),
   };
   return recorder;
 }

@@ -13,7 +13,7 @@ export interface Timeline {
 
 export function createTimeline(
   startAt: number,
-  settle: () => Promise<void>
+  settle: () => Promise<void> | undefined
 ): Timeline {
   let uptime = 0;
   let wallOffset = startAt;
@@ -33,12 +33,15 @@ export function createTimeline(
     },
     async advance(ms) {
       const end = uptime + Math.round(ms);
-      await settle();
-      while (timers.length && timers[0].at <= end) {
-        const [timer] = timers.splice(0, 1);
+      for (;;) {
+        // One turn lets the app reach a port, if it is going to.
+        await undefined;
+        const settling = settle();
+        if (settling) await settling;
+        if (!timers.length || timers[0].at > end) break;
+        const timer = timers.shift()!;
         uptime = timer.at;
         timer.run();
-        await settle();
       }
       uptime = Math.max(uptime, end);
     },

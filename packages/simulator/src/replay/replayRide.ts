@@ -95,13 +95,13 @@ export async function replayRide(ride: RideInput): Promise<RideResult> {
     phone.advance((at - elapsed()) / 1000);
 
   /** No step is longer than a tick, so no tap can arise and fall due in one. */
-  async function playTo(at: number): Promise<void> {
-    while (taps.length && taps[0].at <= at) {
-      const [tap] = taps.splice(0, 1);
-      await advanceTo(tap.at);
+  function playTo(at: number): Promise<void> {
+    if (!taps.length || taps[0].at > at) return advanceTo(at);
+    const [tap] = taps.splice(0, 1);
+    return advanceTo(tap.at).then(() => {
       phone.tapGotIt(tap.stationId);
-    }
-    await advanceTo(at);
+      return playTo(at);
+    });
   }
 
   let next = 0;
