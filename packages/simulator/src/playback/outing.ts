@@ -5,7 +5,6 @@
 //     .walkOut().lieStill(300)
 //     .record({ saved: ['Park Street'] })
 
-import { distanceM } from '@stop-alarm/engine';
 import type { NetworkMap, Point, Stop } from '@stop-alarm/engine';
 import { offset, partWay } from './geometry';
 import { createRandom } from './random';
@@ -138,13 +137,14 @@ export class Outing {
     return this;
   }
 
-  /** Goes by road through these places, stopping at a light by each. */
+  /** Goes by road through these places, with a red light before each. */
   drive(places: Place[], metresPerSec = DRIVING_M_PER_SEC): this {
     this.startAt(places[0], STREET_WALK_M).surface();
     for (const to of places.map(place => this.locate(place))) {
-      const metres = distanceM(this.trail.position, to);
-      this.trail.move('driving', to, metres / metresPerSec);
+      const light = partWay(this.trail.position, to, this.random.between(0, 1));
+      this.trail.travel('driving', light, metresPerSec);
       this.trail.stay('sitting', RED_LIGHT_SEC);
+      this.trail.travel('driving', to, metresPerSec);
     }
     return this;
   }

@@ -55,8 +55,17 @@ export class Trail {
     this.move(activity, this.position, seconds);
   }
 
+  travel(
+    activity: Activity,
+    to: Point,
+    metresPerSec: number,
+    leastSec = 0
+  ): void {
+    const seconds = distanceM(this.position, to) / metresPerSec;
+    this.move(activity, to, Math.max(seconds, leastSec));
+  }
+
   walk(to: Point, leastSec = 0): void {
-    const seconds = distanceM(this.position, to) / WALKING_M_PER_SEC;
-    this.move('walking', to, Math.max(seconds, leastSec));
+    this.travel('walking', to, WALKING_M_PER_SEC, leastSec);
   }
 }
