@@ -13,19 +13,9 @@ import {
 } from './belief';
 import type { Routes } from './routes';
 import { DWELL_STAGES, FIRST_RUN, LINGERING, stagesOf } from './stages';
-import { RIDER, TRAIN } from './thresholds';
+import { CHANCE, RIDER, TRAIN } from './thresholds';
 
-/** The things that only an accelerometer could confirm or deny. */
-type Chances = Pick<typeof TRAIN, 'hold' | 'linger'> &
-  Pick<
-    typeof RIDER,
-    | 'alightAtSaved'
-    | 'alightElsewhere'
-    | 'stepOn'
-    | 'slipOn'
-    | 'runOn'
-    | 'leave'
-  >;
+type Chances = typeof CHANCE;
 
 /** With no shake to go by, nobody gets on or off and trains keep to time. */
 const BY_TIMETABLE: Chances = {
@@ -38,8 +28,6 @@ const BY_TIMETABLE: Chances = {
   runOn: 0,
   leave: 0,
 };
-
-let BY_SHAKE: Chances | undefined;
 
 function advanceStreet([walking, standing, driving]: number[]): number[] {
   const { pause, resume, hail, park } = RIDER;
@@ -127,9 +115,7 @@ export function advance(
   routes: Routes,
   sensing: boolean
 ): Belief {
-  const chances = sensing
-    ? (BY_SHAKE ??= { ...RIDER, ...TRAIN })
-    : BY_TIMETABLE;
+  const chances = sensing ? CHANCE : BY_TIMETABLE;
   const next = emptyBelief();
   next.street = advanceStreet(belief.street);
   belief.stations.forEach((weights, id) =>

@@ -106,9 +106,8 @@ export function normalise(belief: Belief): Belief {
   keepAbove(stations, floor, total);
   keepAbove(trains, Math.max(floor, crowdedFloor), total);
   // The street is never ruled out: it is what is left when all else fails.
-  belief.street = street.map(weight =>
-    Math.max(weight / total, BELIEF.negligible)
-  );
+  scale(street, 1 / total);
+  street[Street.walking] = Math.max(street[Street.walking], BELIEF.negligible);
   return belief;
 }
 

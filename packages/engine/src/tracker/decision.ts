@@ -15,6 +15,8 @@ export interface Outlook {
   bound: number;
   /** At or past the stop where the alert is due. */
   due: number;
+  /** Due, or close enough that an alert would not be a nuisance. */
+  soon: number;
   /** Within the time it takes to get up. */
   urgent: number;
   /** Sums over `bound`, for the expected distance and time. */
@@ -28,6 +30,7 @@ export function lookAhead(belief: Belief, routes: Routes): Outlook[] {
     stationId,
     bound: 0,
     due: 0,
+    soon: 0,
     urgent: 0,
     stops: 0,
     seconds: 0,
@@ -43,11 +46,16 @@ export function lookAhead(belief: Belief, routes: Routes): Outlook[] {
 
     for (const { stationId, stopsAway, secondsAway, chance } of prospects) {
       const outlook = outlooks.find(each => each.stationId === stationId)!;
-      let urgent = 0;
-      for (let i = 0; secondsAway < ALERT.getUpSec && i < weights.length; i++) {
-        if (secondsAway + secondsLeft[i] <= ALERT.getUpSec)
-          urgent += weights[i];
-      }
+      const within = (seconds: number): number => {
+        let total = 0;
+        for (let i = 0; secondsAway < seconds && i < weights.length; i++) {
+          if (secondsAway + secondsLeft[i] <= seconds) total += weights[i];
+        }
+        return total;
+      };
+      const urgent = within(ALERT.getUpSec);
+      outlook.soon +=
+        chance * (stopsAway <= leadStops ? weight : within(ALERT.soonSec));
       outlook.bound += chance * weight;
       outlook.due += chance * (stopsAway <= leadStops ? weight : urgent);
       outlook.urgent += chance * urgent;
@@ -58,11 +66,11 @@ export function lookAhead(belief: Belief, routes: Routes): Outlook[] {
   return outlooks;
 }
 
-export function shouldAlert({ bound, due, urgent }: Outlook): boolean {
-  if (urgent >= ALERT.lastCall) return true;
+export function shouldAlert({ bound, due, soon, urgent }: Outlook): boolean {
+  if (soon >= ALERT.likely && urgent >= soon * ALERT.risk) return true;
   return (
     bound >= ALERT.sure &&
-    (due >= bound * ALERT.reached || urgent >= bound * ALERT.risk)
+    (due >= bound * ALERT.reached || urgent >= bound * ALERT.riskIfSure)
   );
 }
 

@@ -1,71 +1,61 @@
-// What a fix says, and what the lack of one says. The fix is weighed here and
-// goes no further.
+// What a fix says, and what the lack of one says. Each function weighs a belief
+// in place. The fix goes no further than this.
 
 import type { NetworkMap } from '../network/networkMap';
-import type { Station } from '../network/pack';
 import type { Hop } from '../network/tracks';
 import type { Belief } from './belief';
-import { scale } from './belief';
+import { InStation, scale, Street } from './belief';
 import type { FixFit } from './fixFit';
 import type { Routes } from './routes';
 import { FIRST_RUN, stagesOf } from './stages';
-import { FIX } from './thresholds';
+import { FIX, SILENCE } from './thresholds';
 
 const inTunnel = ({ from, to }: Hop): boolean =>
   from.platform.underground && to.platform.underground;
 
-const isBuried = ({ platforms }: Station): boolean =>
-  platforms.every(({ underground }) => underground);
+const inTheOpen = ({ from, to }: Hop): boolean =>
+  !from.platform.underground && !to.platform.underground;
 
 export interface Reception {
-  /** How likely a fix like this is on an underground platform, and in a tunnel. */
-  platform: number;
+  /** How likely a fix like this is in a tunnel, against the open air. */
   tunnel: number;
   /** The fit of any place at all, as the fix may be stale or wild. */
   floor: number;
+  /** The fit of someone on the street who has not moved since the last fix. */
+  stayed: number;
 }
 
-/** Weighs a fix within a station's radius against every place, in place. */
+/** Weighs a fix within a station's radius against every place. */
 export function weighStationFix(
   belief: Belief,
   fit: FixFit,
-  { platform, tunnel, floor }: Reception,
+  { tunnel, floor, stayed }: Reception,
   map: NetworkMap
 ): void {
-  belief.stations.forEach((weights, id) => {
-    const station = map.stations.get(id)!;
-    const here = fit.station(station);
-    weights[0] *= floor + here;
-    scale(weights, floor + here * (isBuried(station) ? platform : 1), 1);
-  });
+  // A car waiting at the lights over a station fits as well as a train below.
+  belief.street[Street.driving] *= Math.max(1, stayed);
+  scale(belief.street, Math.max(1, stayed * FIX.loitering), 0, Street.driving);
+  belief.stations.forEach((weights, id) =>
+    scale(weights, floor + fit.station(map.stations.get(id)!))
+  );
   belief.trains.forEach((weights, hop) => {
     const { runs, along } = stagesOf(hop);
-    const start = hop.from.platform;
-    const stopped = fit.platform(start) * (start.underground ? platform : 1);
-    scale(weights, floor + stopped, 0, FIRST_RUN);
-    const buried = inTunnel(hop);
+    scale(weights, floor + fit.platform(hop.from.platform), 0, FIRST_RUN);
+    const heard = inTunnel(hop) ? tunnel : 1;
     for (let i = 0; i < runs; i++) {
-      const atEnd = i === 0 || i === runs - 1;
-      const heard = buried
-        ? atEnd
-          ? Math.sqrt(platform * tunnel)
-          : tunnel
-        : 1;
-      const factor =
-        floor + heard * fit.hop(hop, along[i], hop.lengthM / runs / 2);
+      const byPlatform = i === 0 || i === runs - 1;
+      const here = fit.hop(hop, along[i], hop.lengthM / runs / 2);
+      const factor = floor + here * (byPlatform ? heard ** FIX.mouth : heard);
       weights[FIRST_RUN + i] *= factor;
       weights[FIRST_RUN + runs + i] *= factor;
     }
   });
 }
 
-/** How far down the line a fix may be without counting against a train. */
-const HOPS_AHEAD = 2;
-
 /**
- * Weighs a fix outside every station, in place. It only counts against: trains
- * in a tunnel, on another track or already past it, and the stations those
- * trains leave from. So it never starts a ride or moves one forward.
+ * Weighs a fix outside every station. It only counts against: trains in a
+ * tunnel, on another track or already past it, and the stations those trains
+ * leave from. So it never starts a ride or moves one forward.
  */
 export function weighStreetFix(
   belief: Belief,
@@ -73,47 +63,56 @@ export function weighStreetFix(
   { tunnel, floor }: Reception,
   routes: Routes
 ): void {
-  function fitAhead(hop: Hop, hops: number): number {
-    let best = fit.track(hop) * (inTunnel(hop) ? tunnel : 1);
+  function fitAhead(hop: Hop, hops = FIX.hopsAhead): number {
+    let best = Math.min(1, fit.track(hop)) * (inTunnel(hop) ? tunnel : 1);
     if (hops === 0 || best >= 1) return best;
     for (const next of routes.onward(hop))
       best = Math.max(best, fitAhead(next.hop, hops - 1));
     return best;
   }
+  const against = (best: number): number =>
+    Math.min(1, floor + best * FIX.benefitOfDoubt);
+
   belief.trains.forEach((weights, hop) => {
-    const best = Math.max(
-      fit.platform(hop.from.platform),
-      fitAhead(hop, HOPS_AHEAD)
-    );
-    scale(weights, Math.min(1, floor + best));
+    const best = Math.max(fit.platform(hop.from.platform), fitAhead(hop));
+    scale(weights, against(best));
   });
   belief.stations.forEach((weights, id) => {
     const here = fit.station(routes.goals.map.stations.get(id)!);
-    const leaving = routes
-      .boarding(id)
-      .map(({ hop }) => fitAhead(hop, HOPS_AHEAD));
-    weights[0] *= Math.min(1, floor + here);
-    scale(weights, Math.min(1, floor + Math.max(here, ...leaving)), 1);
+    const leaving = routes.boarding(id).map(({ hop }) => fitAhead(hop));
+    weights[InStation.walking] *= against(here);
+    scale(weights, against(Math.max(here, ...leaving)), InStation.waiting);
   });
 }
 
-/** Under open sky a fix comes every few seconds, so silence means a roof. */
+/**
+ * Fixes come every few seconds under open sky, and every half minute on a
+ * platform that has signal. When they stop, the rider has probably left.
+ */
 export function weighSilence(
   belief: Belief,
   silentMs: number,
+  stationWithSignalId: string | null,
   map: NetworkMap
 ): void {
-  if (silentMs < FIX.silenceMs) return;
-  scale(belief.street, FIX.silentStreet);
-  // Only for a while on the railway: a steel car can block the sky as well.
-  if (silentMs > FIX.silenceCountsMs) return;
+  if (silentMs < SILENCE.openMs) return;
+  scale(belief.street, SILENCE.street);
+  // On the railway only for a while: a steel car can block the sky as well.
+  const skyLost = silentMs <= SILENCE.openUntilMs;
+  const signalLost =
+    silentMs >= SILENCE.platformMs && silentMs <= SILENCE.platformUntilMs;
+  if (!skyLost && !signalLost) return;
+
   belief.stations.forEach((weights, id) => {
     const { platforms } = map.stations.get(id)!;
-    if (!platforms.some(({ underground }) => underground))
-      scale(weights, FIX.silentSurface);
+    if (skyLost && !platforms.some(({ underground }) => underground))
+      scale(weights, SILENCE.open);
+    else if (signalLost && id === stationWithSignalId)
+      scale(weights, SILENCE.platform);
   });
-  belief.trains.forEach((weights, { from, to }) => {
-    if (!from.platform.underground && !to.platform.underground)
-      scale(weights, FIX.silentSurface);
+  belief.trains.forEach((weights, hop) => {
+    if (skyLost && inTheOpen(hop)) scale(weights, SILENCE.open);
+    else if (signalLost && hop.from.station.id === stationWithSignalId)
+      scale(weights, SILENCE.platform, 0, FIRST_RUN);
   });
 }

@@ -1,19 +1,10 @@
 // When a watch begins, becomes a ride, ends, and lets the phone sleep.
 
-import {
-  copyOf,
-  emptyBelief,
-  InStation,
-  inStation,
-  normalise,
-  putOnTrains,
-  sum,
-  totalOf,
-} from './belief';
+import { emptyBelief, sum, totalOf } from './belief';
 import { chartRoutes } from './routes';
 import { freshSenses } from './senses';
 import type { Outing } from './state';
-import { ENTRY, WATCH } from './thresholds';
+import { WATCH } from './thresholds';
 import type { Goals } from './types';
 
 export function wake(goals: Goals, at: number): Outing {
@@ -25,38 +16,15 @@ export function wake(goals: Goals, at: number): Outing {
     routes: chartRoutes(goals, []),
     senses: freshSenses(at),
     estimate: null,
-    heardAt: at,
+    heard: { at, stationId: null, standing: 0 },
     lastFix: null,
-    surprisedAt: -Infinity,
+    doubtedAt: -Infinity,
     clearSince: null,
     activeAt: at,
     progressAt: at,
     originId: null,
     alertedIds: [],
   };
-}
-
-/**
- * A station's fence was crossed, perhaps minutes ago, so the rider may be
- * passing by, waiting inside or already pulling out.
- */
-export function hintAtStation(
-  outing: Outing,
-  stationId: string,
-  share: number
-): Outing {
-  const belief = copyOf(outing.belief);
-  const weight = share * (sum(belief.street) + totalOf(belief.stations));
-  const inside = inStation(belief, stationId);
-  inside[InStation.walking] += weight;
-  inside[InStation.waiting] += weight * ENTRY.waiting;
-  putOnTrains(
-    belief,
-    outing.routes.boarding(stationId),
-    0,
-    weight * ENTRY.aboard
-  );
-  return { ...outing, belief: normalise(belief) };
 }
 
 export function startRide(outing: Outing, at: number): Outing {
@@ -97,12 +65,12 @@ function followRide(outing: Outing, at: number): Outing | null {
     return null;
   if (sum(belief.street) < WATCH.offTrain) return noteVisit(outing);
   // The rider has walked away. Another station may be near, so keep looking.
-  const { heardAt, steppedAt, clearSince } = outing;
+  const { heard, steppedAt, clearSince } = outing;
   return {
     ...wake(routes.goals, at),
     belief,
     senses,
-    heardAt,
+    heard,
     steppedAt,
     clearSince,
   };

@@ -8,14 +8,15 @@ import { normalise, totalOf } from './belief';
 import { approachOf, lookAhead, shouldAlert } from './decision';
 import { updateEstimate } from './estimate';
 import { weighSilence } from './fixEvidence';
-import { follow, hintAtStation, startRide, wake } from './lifecycle';
+import { follow, startRide, wake } from './lifecycle';
 import { describeAlert } from './report';
 import { chartRoutes } from './routes';
 import { isMoving, sense } from './senses';
 import { weighShake } from './shakeEvidence';
 import type { Outing } from './state';
+import { suggestCrossing } from './suggestions';
 import { takeFix } from './takeFix';
-import { ENTRY, FIX, STEP_SEC, WATCH } from './thresholds';
+import { FIX, SILENCE, STEP_SEC, WATCH } from './thresholds';
 import type { DueAlert, Goals, RideEvent, Sighting } from './types';
 import type { Approach } from '../model';
 
@@ -64,14 +65,19 @@ function review(outing: Outing, at: number, due: DueAlert[]): Outing {
 }
 
 function step(outing: Outing, shake: number | null, due: DueAlert[]): Outing {
-  const { routes, heardAt } = outing;
+  const { routes, heard } = outing;
   let { senses } = outing;
   const steppedAt = outing.steppedAt + STEP_MS;
   const belief = advance(outing.belief, routes, senses.shake !== null);
   if (shake !== null) {
     senses = { ...senses, levels: weighShake(belief, shake, senses.levels) };
     if (isMoving(senses, steppedAt))
-      weighSilence(belief, steppedAt - heardAt, routes.goals.map);
+      weighSilence(
+        belief,
+        steppedAt - heard.at,
+        heard.standing >= SILENCE.fixesForSignal ? heard.stationId : null,
+        routes.goals.map
+      );
   }
   return review(
     { ...outing, belief: normalise(belief), senses, steppedAt },
@@ -96,10 +102,10 @@ function onTick(
 ): Outing {
   const senses = sense(before.senses, motion, at);
   // Silence counts only from when fixes were last asked for.
-  const heardAt = isMoving(before.senses, at)
-    ? before.heardAt
-    : at - FIX.skyGapMs;
-  const outing = { ...before, senses, heardAt };
+  const heard = isMoving(before.senses, at)
+    ? before.heard
+    : { at: at - FIX.skyGapMs, stationId: null, standing: 0 };
+  const outing = { ...before, senses, heard };
   if (at - outing.steppedAt < STEP_MS / 2) return outing;
   return step(outing, senses.missed === 0 ? senses.shake : null, due);
 }
@@ -124,7 +130,7 @@ function onFix(
   const { outing, run } = takeFix(before, fix, at);
   if (outing === before) return before;
   const cameByTrain =
-    run.length > 0 &&
+    run !== null &&
     (outing.senses.shake === null ||
       totalOf(outing.belief.trains) >= 0.5 ||
       totalOf(before.belief.trains) >= 0.5);
@@ -147,7 +153,7 @@ function onCrossing(
   const informed = outing.lastFix !== null || outing.clearSince !== null;
   const hinted = informed
     ? outing
-    : hintAtStation(outing, stationId, entered ? ENTRY.entered : ENTRY.left);
+    : { ...outing, belief: suggestCrossing(outing, stationId, entered) };
   if (!entered) return hinted;
   const estimate = hinted.estimate ?? { stationId, hop: null, next: null };
   return { ...hinted, phase: 'watching', activeAt: at, estimate };

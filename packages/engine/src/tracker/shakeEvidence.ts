@@ -18,7 +18,7 @@ type Activity = 'standing' | 'running' | 'walking';
 export type Levels = Record<Activity, Level>;
 
 export const usualLevels = (): Levels => ({
-  standing: { log: Math.log(SHAKE.standing), steps: SHAKE.memory },
+  standing: { log: Math.log(SHAKE.standing), steps: SHAKE.standingMemory },
   running: { log: Math.log(SHAKE.running), steps: SHAKE.memory },
   walking: { log: Math.log(SHAKE.walking), steps: SHAKE.memory },
 });
@@ -40,7 +40,7 @@ export function weighShake(
   levels: Levels
 ): Levels {
   const seen = Math.log(Math.min(Math.max(shake, SHAKE.still), 4));
-  const handled = bell(seen - Math.log(0.6), 1);
+  const handled = bell(seen - Math.log(SHAKE.handled), SHAKE.handledSpread);
   const quiet = bell(seen - levels.standing.log, SHAKE.standingSpread);
   const rolling = bell(seen - levels.running.log, SHAKE.runningSpread);
   const striding = bell(
@@ -53,12 +53,13 @@ export function weighShake(
   const running =
     ((1 - SHAKE.jolt) * rolling + SHAKE.jolt * handled) ** SHAKE.trust;
   const walking = (striding + SHAKE.stumble * rolling) ** SHAKE.trust;
-  const stepping = bell(seen - levels.walking.log + 0.2, 0.6) ** SHAKE.trust;
+  const stepping =
+    bell(seen - levels.walking.log + 0.2, SHAKE.steppingSpread) ** SHAKE.trust;
 
   const { street, stations, trains } = belief;
   street[Street.walking] *= walking;
   street[Street.standing] *= standing;
-  street[Street.driving] *= (standing + running) / 2;
+  street[Street.driving] *= (standing + running) * SHAKE.roadMix;
   let onFoot = street[Street.walking];
   let atRest = street[Street.standing];
   let underWay = 0;

@@ -11,6 +11,15 @@ export interface StationFix {
   at: number;
 }
 
+/** The last fix of any kind, or the moment when fixes were first wanted. */
+export interface Heard {
+  at: number;
+  /** The station whose radius it fell in. */
+  stationId: string | null;
+  /** How many fixes in a row came there while the rider was not walking. */
+  standing: number;
+}
+
 export interface Outing {
   /** 'checking' is awake with no station yet, as after leaving a fence. */
   phase: 'checking' | 'watching' | 'riding';
@@ -23,12 +32,11 @@ export interface Outing {
   senses: Senses;
   estimate: Estimate | null;
 
-  /** The last fix of any kind, or when they were first wanted. */
-  heardAt: number;
+  heard: Heard;
   /** The last fix that the belief agreed was at a station. */
   lastFix: StationFix | null;
   /** When a fix last contradicted everything that was believed. */
-  surprisedAt: number;
+  doubtedAt: number;
   /** Since when good fixes have been well away from every station. */
   clearSince: number | null;
 

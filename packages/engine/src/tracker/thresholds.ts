@@ -4,51 +4,59 @@
 export const STEP_SEC = 5;
 
 export const TRAIN = {
-  stages: 10,
+  stages: 12,
   fastestStage: 0.65,
   dwellShare: 0.3,
   minDwellSec: 12,
-  maxDwellSec: 30,
-  pace: 1,
-  hold: 0.008,
+  maxDwellSec: 26,
+  pace: 0.922,
   release: 0.05,
-  linger: 0.08,
   depart: 0.08,
 };
 
 export const RIDER = {
-  aimless: 0.1,
+  aimless: 0.04,
   frequency: 0.5,
-  alightAtSaved: 0.5,
-  alightElsewhere: 0.04,
   settle: 0.08,
   pace: 0.02,
-  stepOn: 0.015,
-  slipOn: 0.002,
-  runOn: 0.002,
   sitDown: 0.5,
   pullOut: 0.2,
-  leave: 0.02,
-  enter: 0.1,
   pause: 0.03,
   resume: 0.1,
   hail: 0.01,
   park: 0.01,
 };
 
+export const CHANCE = {
+  hold: 0.008,
+  linger: 0.13,
+  alightAtSaved: 0.5,
+  alightElsewhere: 0.02,
+  stepOn: 0.015,
+  slipOn: 0.002,
+  runOn: 0.002,
+  leave: 0.02,
+};
+
 export const SHAKE = {
-  standing: 0.085,
-  running: 0.28,
+  standing: 0.064,
+  running: 0.24,
   walking: 1.6,
   standingSpread: 0.8,
   runningSpread: 0.7,
   walkingSpread: 0.35,
   fidget: 0.12,
-  jolt: 0.02,
-  stumble: 0.01,
-  trust: 0.7,
-  memory: 15,
+  jolt: 0.012,
+  stumble: 0.048,
+  roadMix: 0.45,
+  trust: 0.53,
+  memory: 11,
   still: 0.035,
+  belowWalking: 0.7,
+  handled: 0.6,
+  handledSpread: 1,
+  standingMemory: 11,
+  steppingSpread: 0.6,
 };
 
 export const FIX = {
@@ -66,27 +74,53 @@ export const FIX = {
   sharpM: 100,
   vagueM: 300,
   skyGapMs: 15_000,
-  skyUnderground: 0.4,
-  silenceMs: 25_000,
-  silentStreet: 0.75,
-  silentSurface: 0.75,
-  silenceCountsMs: 75_000,
-  seed: 0.0005,
-  seedFar: 0.00002,
-  seedBack: 0.1,
-  seedFirst: 0.003,
-  surprise: 0.02,
+  roofedIfQuick: 0.2,
+  benefitOfDoubt: 4,
+  mouth: 0.5,
+  loitering: 0.6,
+  stayMs: 45_000,
+  hopsAhead: 2,
+  doubt: 0.05,
   wifiM: 30,
   echoMs: 60_000,
+  agreed: 0.6,
+};
+
+export const SILENCE = {
+  openMs: 25_000,
+  openUntilMs: 75_000,
+  street: 0.75,
+  open: 0.75,
+  fixesForSignal: 2,
+  platformMs: 45_000,
+  platformUntilMs: 150_000,
+  platform: 0.8,
+};
+
+export const SUGGEST = {
+  haste: 1.6,
+  sinceEntryMs: 30_000,
+  slackSec: 120,
+  enter: 0.1,
+  enterStanding: 0.02,
+  carSure: 0.99,
+  reachable: 0.001,
+  unreachable: 0.00002,
+  firstSeen: 0.003,
+  entered: 1,
+  left: 0.1,
+  waitingAlready: 0.3,
+  aboardAlready: 0.05,
 };
 
 export const ALERT = {
   getUpSec: 45,
-  sure: 0.8,
+  soonSec: 150,
+  sure: 0.9,
   reached: 0.5,
-  risk: 0.12,
-  lastCall: 0.35,
-  arrived: 0.6,
+  likely: 0.3,
+  risk: 0.2,
+  riskIfSure: 0.1,
 };
 
 export const WATCH = {
@@ -102,12 +136,12 @@ export const WATCH = {
   deadAfter: 3,
   checkMs: 10 * 60_000,
   clearDrivingM: 2500,
-  agreed: 0.6,
+  maybeDriving: 0.3,
   freshFixMs: 60_000,
 };
 
 export const BELIEF = {
-  negligible: 1e-6,
+  negligible: 1e-5,
   maxTrains: 48,
 };
 
@@ -117,11 +151,4 @@ export const CARD = {
   show: 0.55,
   keep: 0.2,
   delaySec: 75,
-};
-
-export const ENTRY = {
-  entered: 1,
-  left: 0.1,
-  waiting: 0.3,
-  aboard: 0.05,
 };
