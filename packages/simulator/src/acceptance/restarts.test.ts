@@ -2,8 +2,11 @@
 
 import { createAlarm } from '@stop-alarm/engine';
 import { shelf } from '@stop-alarm/timetables';
+import { callsOf, findLeg } from '../playback/routes';
 import {
   hopSec,
+  nyc,
+  UNLABELLED,
   platform,
   QUIET,
   ringing,
@@ -106,18 +109,33 @@ describe('the backup', () => {
 });
 
 describe('a new process', () => {
-  test('picks up a ride killed midway, for one timely alert', async () => {
-    const rig = await setUp([8]);
-    await rig.board();
-    await rig.rideTo(3);
-    await rig.restart();
-    expect(rig.seen().card).toBeNull();
+  test('picks up a long ride killed midway, for one timely alert', async () => {
+    const calls = callsOf(findLeg(nyc, ['nyc:A31', 'nyc:L29'], 'L'));
+    const rig = await setUp([1]);
+    const { phone, alarm, state, seen } = rig;
+    await alarm.addStation('nyc:L29', UNLABELLED);
+    await alarm.removeStation(state().saved[0].id);
+    phone.setMotion('moving');
 
-    await rig.rideTo(4, 5, 6);
+    async function pass(from, to) {
+      for (let n = from; n < to; n++) {
+        await phone.moveTo(calls[n].platform);
+        await phone.advance(calls[n + 1].scheduled - calls[n].scheduled);
+      }
+    }
+
+    await pass(0, 12);
+    expect(seen().card).not.toBeNull();
+    await rig.restart();
+    expect(seen().card).toBeNull();
+
+    const last = calls.length - 1;
+    await pass(12, last - 2);
     expect(rig.alerted()).toEqual([]);
-    await rig.rideTo(7);
-    await rig.phone.advance(hopSec(8) - 30);
-    expect(rig.alerted()).toEqual([station(8).id]);
+    await pass(last - 2, last - 1);
+    await phone.moveTo(calls[last - 1].platform);
+    await phone.advance(30);
+    expect(rig.alerted()).toEqual(['nyc:L29']);
   });
 
   test("keeps the dead one's backup when it cannot find the ride", async () => {
