@@ -16,9 +16,9 @@ const bare = new URLSearchParams(location.search).has('bare');
 void ready.then(() =>
   createRoot(document.getElementById('root')!).render(
     bare ? (
-      <main className="app">
+      <div className="app">
         <App alarm={alarm} />
-      </main>
+      </div>
     ) : (
       <PaletteProvider>
         <Preview />

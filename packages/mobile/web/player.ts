@@ -40,7 +40,7 @@ export const isAboard = ({ activity }: Moment): boolean =>
 export function createPlayer(phone: LocalPhone, alarm: Alarm): Player {
   const listeners = new Set<() => void>();
   let state: PlayerState = {
-    speed: 30,
+    speed: 60,
     signal: 'good',
     held: false,
     ride: null,

@@ -51,7 +51,7 @@ export default function Preview(): ReactElement {
   // Reopening the app takes it to Home, wherever it had been left.
   const [launches, setLaunches] = useState(0);
   return (
-    <main className="preview" style={{ ...METRICS, ...colours }}>
+    <div className="preview" style={{ ...METRICS, ...colours }}>
       <div className="column lead">
         <header className="masthead">
           <h1>{APP_NAME}</h1>
@@ -59,15 +59,15 @@ export default function Preview(): ReactElement {
         </header>
         <Panel onSetUp={() => setLaunches(launches + 1)} />
       </div>
-      <section className="handset" aria-label="App">
+      <div className="handset">
         <div className="app">
           <App key={launches} alarm={alarm} />
         </div>
-      </section>
+      </div>
       <div className="column">
         <PhoneOutput />
         <PhoneSettings />
       </div>
-    </main>
+    </div>
   );
 }

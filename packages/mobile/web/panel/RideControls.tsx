@@ -11,7 +11,7 @@ import { player, usePlayer } from '../rig';
 import Segmented from './Segmented';
 import type { Trip } from './useTrip';
 
-const SPEEDS = [1, 10, 30, 120].map((n): [number, string] => [n, `${n}×`]);
+const SPEEDS = [1, 10, 60, 120].map((n): [number, string] => [n, `${n}×`]);
 
 const SIGNALS: [Signal, string][] = [
   ['good', 'Good'],
@@ -25,7 +25,7 @@ function summarise({ map, from, to, legs }: Trip): string {
   return legs
     .map(({ pattern, calls, board, alight }, index) => {
       const { badge } = map.lines.get(pattern.lineId)!;
-      const ride = `${badge} train for ${count(alight - board, 'stop')}.`;
+      const ride = `${count(alight - board, 'stop')} on the ${badge} line.`;
       return index ? `Change at ${calls[board].station.name}: ${ride}` : ride;
     })
     .join(' ');

@@ -66,6 +66,7 @@
   .preview {
     grid-template-columns: minmax(0, var(--handset));
     grid-template-rows: none;
+    align-content: start;
     grid-auto-rows: max-content;
     padding: var(--space-md);
   }

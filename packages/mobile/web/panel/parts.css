@@ -187,7 +187,7 @@
 }
 
 .lock-screen {
-  min-height: 200px;
+  min-height: 184px;
 }
 .nothing {
   flex: 1;
