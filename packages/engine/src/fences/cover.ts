@@ -16,14 +16,17 @@ export interface CoverRules {
   hubs: Station[];
 }
 
+/** An entry ring not yet given an id, which is the costly part. */
+interface Hub {
+  station: Station;
+  radiusM: number;
+}
+
 /** Comparing more rings for one target costs time and seldom saves a fence. */
 const RINGS_COMPARED = 8;
 
 /** A phone measures on the globe, and differs from flat distances by less. */
 const GLOBE_ERROR = 0.005;
-
-export const tightCircle = (target: Target): Fence =>
-  circle('station', target.station, tightestM(target), target.platform);
 
 /** Round each hub, the widest ring that leaves the rider outside, widest first. */
 function entryRings({ position, marginM, hubs }: CoverRules): Hub[] {
@@ -37,14 +40,17 @@ function entryRings({ position, marginM, hubs }: CoverRules): Hub[] {
   return rings.sort((a, b) => b.radiusM - a.radiusM);
 }
 
-interface Hub {
-  station: Station;
-  radiusM: number;
+/** The station's own widest circle that guards a target. */
+function ownCircle(target: Target, { position, marginM }: CoverRules): Fence {
+  const { station, platform } = target;
+  for (const beyondM of [undefined, station.radiusM]) {
+    const fence = stationCircle(station, beyondM);
+    if (guards(fence, target, position, marginM)) return fence;
+  }
+  return circle('station', station, tightestM(target), platform);
 }
 
-/** The fences that could guard a target, the more telling first. */
-function choicesFor(target: Target, rings: Hub[]): Fence[] {
-  const { station, platform, reachM } = target;
+function ringsOver({ platform, reachM }: Target, rings: Hub[]): Fence[] {
   const wide: Fence[] = [];
   for (const ring of rings) {
     const roomM = ring.radiusM * (1 - GLOBE_ERROR) - reachM;
@@ -54,12 +60,7 @@ function choicesFor(target: Target, rings: Hub[]): Fence[] {
     )
       break;
   }
-  return [
-    stationCircle(station),
-    stationCircle(station, station.radiusM),
-    tightCircle(target),
-    ...wide,
-  ];
+  return wide;
 }
 
 /**
@@ -81,8 +82,8 @@ export function cover(
   let open = fences.reduce(leftBy, targets);
   while (open.length > 0 && chosen.length <= most) {
     const [target] = open;
-    const best = choicesFor(target, rings)
-      .filter(fence => guards(fence, target, rules.position, rules.marginM))
+    // On a tie the station's own circle wins, because crossing it names the station.
+    const best = [ownCircle(target, rules), ...ringsOver(target, rings)]
       .map(fence => ({ fence, left: leftBy(open, fence) }))
       .reduce((a, b) => (b.left.length < a.left.length ? b : a));
     chosen.push(best.fence);

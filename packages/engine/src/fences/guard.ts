@@ -2,11 +2,12 @@
 // without crossing a fence. Stations beyond the leave ring are behind that
 // ring; every platform within it needs a guard of its own.
 
+import { append } from '../append';
 import { distanceM, METRES_PER_DEGREE } from '../network/distance';
 import type { NetworkMap, Stop } from '../network/networkMap';
 import type { Point } from '../network/pack';
 import type { Fence } from '../ports';
-import { isLeaveRing, SMALLEST_M } from './circles';
+import { fenceStationId, isLeaveRing, SMALLEST_M } from './circles';
 
 /**
  * A good fix can be this far from where the phone thinks it is. Any closer to
@@ -77,11 +78,34 @@ export function stopsWithin(map: NetworkMap, ring: Fence | undefined): Stop[] {
     .filter(stop => stop.distanceM <= ring.radiusM + stop.station.radiusM);
 }
 
+type FenceSearch = (
+  stop: Stop,
+  suits: (fence: Fence) => boolean
+) => Fence | undefined;
+
+/** Looks among a station's own fences first, where the answer nearly always is. */
+export function searchOf(fences: Fence[]): FenceSearch {
+  const own = new Map<string | null, Fence[]>();
+  for (const fence of fences) append(own, fenceStationId(fence.id), fence);
+  return (stop, suits) =>
+    own.get(stop.station.id)?.find(suits) ?? fences.find(suits);
+}
+
+export const isGuarded = (
+  stop: Stop,
+  find: FenceSearch,
+  position: Point
+): boolean =>
+  targetsAt(stop, position).every(target =>
+    find(stop, fence => guards(fence, target, position, NOISE_M))
+  );
+
 /** What can be worked out about a plan before knowing where the rider is. */
 interface Survey {
   map: NetworkMap;
   ring: Fence | undefined;
-  /** Each platform within the ring, under the first fence that covers it. */
+  find: FenceSearch;
+  /** Each platform within the ring, under a fence that covers it. */
   shares: { fence: Fence | undefined; stops: Stop[] }[];
 }
 
@@ -91,18 +115,18 @@ function survey(map: NetworkMap, fences: Fence[]): Survey {
   const known = surveys.get(fences);
   if (known?.map === map) return known;
   const ring = fences.find(isLeaveRing);
+  const find = searchOf(fences);
   const byFence = new Map<Fence | undefined, Stop[]>();
   for (const stop of stopsWithin(map, ring)) {
-    const cover = fences.find(
+    const cover = find(
+      stop,
       fence =>
         fence !== ring && covers(fence, stop.platform, stop.station.radiusM)
     );
-    const stops = byFence.get(cover);
-    if (stops) stops.push(stop);
-    else byFence.set(cover, [stop]);
+    append(byFence, cover, stop);
   }
   const shares = [...byFence].map(([fence, stops]) => ({ fence, stops }));
-  const made = { map, ring, shares };
+  const made = { map, ring, find, shares };
   surveys.set(fences, made);
   return made;
 }
@@ -117,14 +141,11 @@ export function planHolds(
   fences: Fence[],
   position: Point
 ): boolean {
-  const { ring, shares } = survey(map, fences);
+  const { ring, find, shares } = survey(map, fences);
   if (ring && !covers(ring, position, NOISE_M)) return false;
-  const guarded = (stop: Stop): boolean =>
-    targetsAt(stop, position).every(target =>
-      fences.some(fence => guards(fence, target, position, NOISE_M))
-    );
   return shares.every(
     ({ fence, stops }) =>
-      (fence && !covers(fence, position, -NOISE_M)) || stops.every(guarded)
+      (fence && !covers(fence, position, -NOISE_M)) ||
+      stops.every(stop => isGuarded(stop, find, position))
   );
 }

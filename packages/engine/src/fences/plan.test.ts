@@ -237,3 +237,19 @@ test("no plan, or another network's, does not hold", () => {
   expect(planHolds(maps.nyc, [], position)).toBe(false);
   expect(planHolds(maps.nyc, bostons, position)).toBe(false);
 });
+
+test('where trolley stops are densest, guarding them comes before far saved stations', () => {
+  const map = maps.philadelphia;
+  const saved = [
+    'Lindenwold',
+    'Ashland',
+    'Woodcrest',
+    'Westmont',
+    'Haddonfield',
+  ];
+  const position = { lat: 39.949, lon: -75.20888 };
+  const ids = saved.map(name => named(map, name).id);
+  const fences = planFences(map, ids, position, 20);
+  expect(fences).toHaveLength(20);
+  expect(unguarded(map, fences, position)).toEqual([]);
+});

@@ -8,7 +8,7 @@ import type { Point, Station } from '../network/pack';
 import type { Fence } from '../ports';
 import { circle, LADDER_M, SMALLEST_M, stationCircle } from './circles';
 import { cover } from './cover';
-import { guards, NOISE_M, stopsWithin, targetsAt } from './guard';
+import { isGuarded, NOISE_M, searchOf, stopsWithin, targetsAt } from './guard';
 
 export { fenceStationId } from './circles';
 export { planHolds } from './guard';
@@ -16,12 +16,17 @@ export { planHolds } from './guard';
 /** Room to move about indoors before a new plan is due. */
 const ROOMY_M = 120;
 
-/** Tried in order until one fits: crowded stops share rings, then give up room. */
+/**
+ * Tried in order until one fits. Crowded stops share rings, then the rider gives
+ * up room. Last, among the densest trolley stops, the saved stations wait for a
+ * spare fence: those beyond the ring are guarded by it anyway.
+ */
 const ATTEMPTS = [
-  { marginM: ROOMY_M, shared: false },
-  { marginM: ROOMY_M, shared: true },
-  { marginM: 2 * NOISE_M, shared: true },
-  { marginM: NOISE_M, shared: true },
+  { marginM: ROOMY_M, shared: false, savedFirst: true },
+  { marginM: ROOMY_M, shared: true, savedFirst: true },
+  { marginM: 2 * NOISE_M, shared: true, savedFirst: true },
+  { marginM: NOISE_M, shared: true, savedFirst: true },
+  { marginM: NOISE_M, shared: true, savedFirst: false },
 ];
 
 /** Beyond this from every station, entry rings alone cover the network. */
@@ -33,7 +38,7 @@ const FAR_M = 6000;
  */
 const RING_LEAD_M = 400;
 
-/** A platform of every station round a point, nearest first, until there are enough. */
+/** The platforms round a point, nearest first, out to at least `count` stations. */
 function nearestStops(
   map: NetworkMap,
   point: Point,
@@ -96,7 +101,7 @@ function essentials(
 ): { ring: Fence | undefined; fences: Fence[] } {
   let ring: Fence | undefined;
   let fences: Fence[] = [];
-  for (const { marginM, shared } of ATTEMPTS) {
+  for (const { marginM, shared, savedFirst } of ATTEMPTS) {
     const radiusM =
       anchor && LADDER_M.find(r => r >= distanceM(position, anchor) + marginM);
     ring = anchor && radiusM ? circle('leave', anchor, radiusM) : undefined;
@@ -107,7 +112,8 @@ function essentials(
       .sort((a, b) => a.awayM - b.awayM)
       .map(({ target }) => target);
     const hubs = shared ? map.pack.stations : [];
-    fences = cover(targets, savedFences, most, { position, marginM, hubs });
+    const given = savedFirst ? savedFences : [];
+    fences = cover(targets, given, most, { position, marginM, hubs });
     if (fences.length <= most) break;
   }
   return { ring, fences };
@@ -121,18 +127,19 @@ function widen(
   fences: Fence[],
   position: Point
 ): Fence {
-  const open = nearestStops(map, anchor, 2 * fences.length).find(
+  const find = searchOf(fences);
+  const stops = nearestStops(map, anchor, fences.length + 1);
+  const open = stops.find(
     stop =>
       stop.distanceM > ring.radiusM + stop.station.radiusM &&
-      !targetsAt(stop, position).every(target =>
-        fences.some(fence => guards(fence, target, position, NOISE_M))
-      )
+      !isGuarded(stop, find, position)
   );
-  const roomM = (open?.distanceM ?? 0) - RING_LEAD_M;
+  const roomM = (open ?? stops[stops.length - 1]).distanceM - RING_LEAD_M;
   const rungs = LADDER_M.filter(radiusM => radiusM <= roomM);
   return circle('leave', anchor, Math.max(ring.radiusM, ...rungs));
 }
 
+/** Saved ids that the pack no longer has are passed over. */
 export function planFences(
   map: NetworkMap,
   savedStationIds: string[],
@@ -160,6 +167,7 @@ export function planFences(
   const fences = fill(
     needed,
     [
+      ...savedFences,
       ...close.flatMap(innerCircles),
       ...stationsOf(nearest, most).map(station => stationCircle(station)),
     ],

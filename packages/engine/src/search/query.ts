@@ -61,23 +61,17 @@ function fitsOf(
   const mayBegin = last || !number;
   const maySlip = !number && word.length >= LETTERS_FOR_SLIP;
   const swaps = swapsOf(word);
-  const [first, second] = word;
-  index.spellings.forEach((ids, spelling) => {
-    let fit = 0;
-    if (spelling === word) fit = EXACT;
-    else if (spelling[0] === first && spelling.startsWith(word))
-      fit = mayBegin ? BEGUN : 0;
-    // One slip leaves one of the first two letters among the first two.
-    else if (
-      maySlip &&
-      (spelling[0] === first ||
-        spelling[1] === second ||
-        spelling[0] === second ||
-        spelling[1] === first)
-    )
-      fit = slipFit(word, swaps, spelling);
-    if (fit) for (const id of ids) fits[id] = Math.max(fits[id], fit);
-  });
+  // One slip leaves one of the first two letters among the first two.
+  for (const letter of word.slice(0, maySlip ? 2 : 1))
+    for (const spelling of index.byEarlyLetter.get(letter) ?? []) {
+      let fit = 0;
+      if (spelling === word) fit = EXACT;
+      else if (spelling.startsWith(word)) fit = mayBegin ? BEGUN : 0;
+      else if (maySlip) fit = slipFit(word, swaps, spelling);
+      if (fit === 0) continue;
+      for (const id of index.spellings.get(spelling) ?? [])
+        fits[id] = Math.max(fits[id], fit);
+    }
   return fits;
 }
 
@@ -92,38 +86,44 @@ function termsOf(index: StationIndex, words: string[]): Term[] {
 }
 
 /** Mends spaces that should not be there: "la salle", "forty second". */
-function joined(words: string[], known: string[]): string[] {
+function joined(words: string[], index: StationIndex): string[] {
   for (let count = words.length; count > 1; count--) {
     const run = words.slice(0, count).join('');
     const atEnd = count === words.length;
     const twoNumbers = isNumber(words[0]) && isNumber(words[1]);
-    if (!twoNumbers && (atEnd ? begins(run, known) : known.includes(run)))
-      return [run, ...joined(words.slice(count), known)];
+    if (!twoNumbers && (atEnd ? begins(run, index) : index.spellings.has(run)))
+      return [run, ...joined(words.slice(count), index)];
   }
   return words.length > 1
-    ? [words[0], ...joined(words.slice(1), known)]
+    ? [words[0], ...joined(words.slice(1), index)]
     : words;
 }
 
-const begins = (start: string, known: string[]): boolean =>
-  known.some(spelling => spelling.startsWith(start));
+const begins = (start: string, index: StationIndex): boolean =>
+  (index.byEarlyLetter.get(start[0]) ?? []).some(spelling =>
+    spelling.startsWith(start)
+  );
 
 /** Cuts a word into known ones, the last perhaps unfinished. Null when it cannot. */
-function cutUp(word: string, known: string[], cuts: number): string[] | null {
-  if (begins(word, known)) return [word];
+function cutUp(
+  word: string,
+  index: StationIndex,
+  cuts: number
+): string[] | null {
+  if (begins(word, index)) return [word];
   for (let at = word.length - 1; at > 0 && cuts > 0; at--) {
     const head = word.slice(0, at);
     const withinNumber = isNumber(word[at - 1]) && isNumber(word[at]);
-    if (withinNumber || !known.includes(head)) continue;
-    const rest = cutUp(word.slice(at), known, cuts - 1);
+    if (withinNumber || !index.spellings.has(head)) continue;
+    const rest = cutUp(word.slice(at), index, cuts - 1);
     if (rest) return [head, ...rest];
   }
   return null;
 }
 
 /** Mends missing spaces: "timessquare", "86q", and the lines in "86 st 456". */
-function parted(word: string, place: number, known: string[]): string[] {
-  const parts = cutUp(word, known, MAX_CUTS) ?? [];
+function parted(word: string, place: number, index: StationIndex): string[] {
+  const parts = cutUp(word, index, MAX_CUTS) ?? [];
   if (parts.length === 1) return parts;
   // Any nonsense can be cut into single letters.
   if (parts.some(part => part.length > 2 || isNumber(part))) return parts;
@@ -131,7 +131,7 @@ function parted(word: string, place: number, known: string[]): string[] {
   const areLines =
     place > 0 &&
     letters.length === word.length &&
-    letters.every(letter => known.includes(letter));
+    letters.every(letter => index.spellings.has(letter));
   return areLines ? letters : [word];
 }
 
@@ -142,15 +142,14 @@ export function readQuery(index: StationIndex, query: string): Term[][] {
     MAX_WORDS
   );
   if (typed.length === 0) return [];
-  const known = [...index.spellings.keys()];
   const readings = [
     typed,
     reworded(typed),
     joined(
       reworded(typed).filter(word => word !== 'and'),
-      known
+      index
     ),
-    typed.flatMap((word, place) => parted(word, place, known)),
+    typed.flatMap((word, place) => parted(word, place, index)),
   ];
   return [...new Set(readings.map(words => words.join(' ')))]
     .filter(Boolean)

@@ -69,7 +69,6 @@ function scoreName(
     const fit = Math.max(own, WORTH.extra * bestFit(term, entry.extras));
     total += fit;
     if (term.optional) continue;
-    if (fit === 0 && !lenient) return 0;
     if (fit === 0) missing++;
     telling = Math.max(telling, own);
   }
@@ -86,6 +85,16 @@ function scoreName(
   );
 }
 
+/** Whether the station has every term that matters or, when lenient, any. */
+function mayMatch(entry: Entry, terms: Term[], lenient: boolean): boolean {
+  for (let i = 0; i < terms.length; i++) {
+    if (terms[i].optional) continue;
+    const has = bestFit(terms[i], entry.words) > 0;
+    if (has === lenient) return has;
+  }
+  return !lenient;
+}
+
 function rank(
   entries: Entry[],
   readings: Term[][],
@@ -94,9 +103,11 @@ function rank(
   const found: { station: Station; score: number; place: number }[] = [];
   entries.forEach((entry, place) => {
     let score = 0;
-    for (const terms of readings)
+    for (let i = 0; i < readings.length; i++) {
+      if (!mayMatch(entry, readings[i], lenient)) continue;
       for (const name of entry.names)
-        score = Math.max(score, scoreName(entry, name, terms, lenient));
+        score = Math.max(score, scoreName(entry, name, readings[i], lenient));
+    }
     if (score > 0) found.push({ station: entry.station, score, place });
   });
   return found

@@ -1,6 +1,7 @@
 // The words of every station in a network, numbered so that a keystroke
 // compares each spelling once. It is built at the first search.
 
+import { append } from '../append';
 import type { NetworkMap } from '../network/networkMap';
 import type { Station } from '../network/pack';
 import { spellOut } from '../speech/spellOut';
@@ -15,6 +16,8 @@ export interface Entry {
   initials: number[];
   /** Its lines' names and its hint, which narrow a search but start none. */
   extras: number[];
+  /** All of the above, to rule a station out quickly. */
+  words: number[];
 }
 
 export interface StationIndex {
@@ -22,6 +25,8 @@ export interface StationIndex {
   entries: Entry[];
   /** Every spelling, with the words it can stand for. */
   spellings: Map<string, number[]>;
+  /** The spellings that have a letter first or second. */
+  byEarlyLetter: Map<string, string[]>;
   wordCount: number;
 }
 
@@ -50,7 +55,7 @@ function buildIndex(map: NetworkMap): StationIndex {
   let wordCount = 0;
   const idOf = remembered(word => {
     for (const spelling of spellingsOf(word))
-      spellings.set(spelling, [...(spellings.get(spelling) ?? []), wordCount]);
+      append(spellings, spelling, wordCount);
     return wordCount++;
   });
   const read = remembered(text => {
@@ -68,8 +73,7 @@ function buildIndex(map: NetworkMap): StationIndex {
     .map(({ station }) => {
       const names = [station.name, ...(station.otherNames ?? [])].map(read);
       const lines = station.lines.flatMap(id => map.lines.get(id) ?? []);
-      return {
-        station,
+      const parts = {
         names: names.map(name => name.words),
         badges: lines.map(line => badgeOf(line.badge)),
         initials: names.flatMap(name => name.initials),
@@ -78,8 +82,13 @@ function buildIndex(map: NetworkMap): StationIndex {
           ...read(station.hint ?? '').words,
         ],
       };
+      return { station, ...parts, words: Object.values(parts).flat(2) };
     });
-  return { entries, spellings, wordCount };
+  const byEarlyLetter = new Map<string, string[]>();
+  for (const spelling of spellings.keys())
+    for (const letter of new Set(spelling.slice(0, 2)))
+      append(byEarlyLetter, letter, spelling);
+  return { entries, spellings, byEarlyLetter, wordCount };
 }
 
 const indexes = new WeakMap<NetworkMap, StationIndex>();
