@@ -16,11 +16,12 @@ import {
 } from '../saved/choices';
 import type { Choices } from '../saved/choices';
 import { createKeeper } from '../saved/keeper';
+import { ASLEEP } from '../tracker/ride';
 import type { RideReport } from '../tracker/types';
 import { ask, attempt } from './attempt';
 import { createFencer } from './fencer';
 import { goalsFor } from './goals';
-import { ASLEEP, createSession } from './session';
+import { createSession } from './session';
 import { createStore } from './store';
 import type { Alarm, AlarmState, SaveResult } from './types';
 

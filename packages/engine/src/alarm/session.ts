@@ -4,27 +4,11 @@
 import type { Alerter } from '../alerts/alerter';
 import { fenceStationId } from '../fences/plan';
 import type { Fix, MotionReading, Ports } from '../ports';
-import { NO_RIDE, reduceRide, reportRide } from '../tracker/ride';
+import { ASLEEP, NO_RIDE, reduceRide, reportRide } from '../tracker/ride';
 import type { DueAlert, Goals, RideEvent, RideReport } from '../tracker/types';
 import { attempt } from './attempt';
 import type { Fencer } from './fencer';
 import { createSighter } from './sightings';
-
-export const ASLEEP: RideReport = {
-  awake: false,
-  locating: false,
-  state: {
-    status: 'idle',
-    lastFixStationId: null,
-    lastFixAt: null,
-    lineId: null,
-    direction: null,
-    estimatedStationId: null,
-    alertedStationIds: [],
-  },
-  card: null,
-  forecast: null,
-};
 
 export interface Session {
   /** New goals apply at once. Null, for an alarm that is off, drops the ride. */
@@ -93,15 +77,15 @@ export function createSession(
     if (!goals) return obey();
     const step = reduceRide(ride, event, goals);
     ride = step.ride;
-    report = withoutRemoved(reportRide(ride, goals), goals);
+    report = reportRide(ride, goals);
+    // Fences planned from a wild fix would guard the wrong part of town.
+    if (event.type === 'fix' && !step.ignored) fencer.see(event.fix);
     obey(step.due);
   }
 
   function handleFix(raw: Fix): void {
     const fix = report.locating && sight(raw);
-    if (!fix) return;
-    fencer.see(fix);
-    feed({ type: 'fix', at: clock.uptime(), fix });
+    if (fix) feed({ type: 'fix', at: clock.uptime(), fix });
   }
 
   function wake(stationId: string | null = null): void {

@@ -7,27 +7,29 @@ import type { Belief } from './belief';
 import { sum, weightByStation } from './belief';
 import type { Outlook } from './decision';
 import { approachOf } from './decision';
+import type { Routes } from './routes';
 import { CARD } from './thresholds';
 
 export interface Estimate {
   stationId: string;
-  /** The likeliest train from there. */
+  /** The station shown before this one. */
+  leftId: string | null;
+  /** The likeliest train from here. */
   hop: Hop | null;
   next: Approach | null;
 }
 
 function likeliestStation(
   belief: Belief,
-  shownId: string | undefined
+  shown: Estimate | null,
+  loyalty: number
 ): string | undefined {
   const weights = weightByStation(belief);
-  let bestId = shownId;
-  let best = Math.max(
-    CARD.least,
-    (weights.get(shownId ?? '') ?? 0) * CARD.loyalty
-  );
+  let bestId = shown?.stationId;
+  let best = Math.max(CARD.least, (weights.get(bestId ?? '') ?? 0) * loyalty);
   weights.forEach((weight, id) => {
-    if (weight > best) [bestId, best] = [id, weight];
+    if (weight > best && (id !== shown?.leftId || weight >= CARD.goBack))
+      [bestId, best] = [id, weight];
   });
   return bestId;
 }
@@ -40,6 +42,26 @@ function likeliestHop({ trains }: Belief, stationId: string): Hop | null {
     if (weight > best) [bestHop, best] = [hop, weight];
   });
   return bestHop;
+}
+
+/** Counts an approach's stops from a given station, so that the two agree. */
+export function stopsFrom(
+  { trains }: Belief,
+  fromId: string | undefined,
+  routes: Routes,
+  approach: Approach
+): number {
+  let { stopsAway } = approach;
+  let best = 0;
+  trains.forEach((weights, hop) => {
+    if (hop.from.station.id !== fromId) return;
+    for (const prospect of routes.prospects(hop)) {
+      if (prospect.stationId !== approach.stationId) continue;
+      const weight = sum(weights) * prospect.chance;
+      if (weight > best) [stopsAway, best] = [prospect.stopsAway, weight];
+    }
+  });
+  return stopsAway;
 }
 
 function nextSaved(
@@ -65,14 +87,25 @@ function nextSaved(
 export function updateEstimate(
   shown: Estimate | null,
   belief: Belief,
-  outlooks: Outlook[]
+  routes: Routes,
+  outlooks: Outlook[],
+  afresh: boolean
 ): Estimate | null {
-  const stationId = likeliestStation(belief, shown?.stationId);
+  const stationId = likeliestStation(belief, shown, afresh ? 1 : CARD.loyalty);
   if (stationId === undefined) return null;
+  const stays = stationId === shown?.stationId;
   const ahead = outlooks.filter(outlook => outlook.stationId !== stationId);
+  const next = nextSaved(ahead, shown?.next ?? null);
+  if (next) {
+    const counted = stays && next.stationId === shown.next?.stationId;
+    next.stopsAway = counted
+      ? shown.next!.stopsAway
+      : stopsFrom(belief, stationId, routes, next);
+  }
   return {
     stationId,
+    leftId: stays ? shown.leftId : (shown?.stationId ?? null),
     hop: likeliestHop(belief, stationId),
-    next: nextSaved(ahead, shown?.next ?? null),
+    next,
   };
 }

@@ -1,5 +1,5 @@
-// What a fix says, and what the lack of one says. Each function weighs a belief
-// in place. The fix goes no further than this.
+// What a fix says. Each function weighs a belief in place, and the fix goes no
+// further than this.
 
 import type { NetworkMap } from '../network/networkMap';
 import type { Hop } from '../network/tracks';
@@ -8,13 +8,10 @@ import { InStation, scale, Street } from './belief';
 import type { FixFit } from './fixFit';
 import type { Routes } from './routes';
 import { FIRST_RUN, stagesOf } from './stages';
-import { FIX, SILENCE } from './thresholds';
+import { FIX } from './thresholds';
 
 const inTunnel = ({ from, to }: Hop): boolean =>
   from.platform.underground && to.platform.underground;
-
-const inTheOpen = ({ from, to }: Hop): boolean =>
-  !from.platform.underground && !to.platform.underground;
 
 export interface Reception {
   /** How likely a fix like this is in a tunnel, against the open air. */
@@ -82,37 +79,5 @@ export function weighStreetFix(
     const leaving = routes.boarding(id).map(({ hop }) => fitAhead(hop));
     weights[InStation.walking] *= against(here);
     scale(weights, against(Math.max(here, ...leaving)), InStation.waiting);
-  });
-}
-
-/**
- * Fixes come every few seconds under open sky, and every half minute on a
- * platform that has signal. When they stop, the rider has probably left.
- */
-export function weighSilence(
-  belief: Belief,
-  silentMs: number,
-  stationWithSignalId: string | null,
-  map: NetworkMap
-): void {
-  if (silentMs < SILENCE.openMs) return;
-  scale(belief.street, SILENCE.street);
-  // On the railway only for a while: a steel car can block the sky as well.
-  const skyLost = silentMs <= SILENCE.openUntilMs;
-  const signalLost =
-    silentMs >= SILENCE.platformMs && silentMs <= SILENCE.platformUntilMs;
-  if (!skyLost && !signalLost) return;
-
-  belief.stations.forEach((weights, id) => {
-    const { platforms } = map.stations.get(id)!;
-    if (skyLost && !platforms.some(({ underground }) => underground))
-      scale(weights, SILENCE.open);
-    else if (signalLost && id === stationWithSignalId)
-      scale(weights, SILENCE.platform);
-  });
-  belief.trains.forEach((weights, hop) => {
-    if (skyLost && inTheOpen(hop)) scale(weights, SILENCE.open);
-    else if (signalLost && hop.from.station.id === stationWithSignalId)
-      scale(weights, SILENCE.platform, 0, FIRST_RUN);
   });
 }

@@ -1,13 +1,14 @@
 // When a watch begins, becomes a ride, ends, and lets the phone sleep.
 
-import { emptyBelief, sum, totalOf } from './belief';
+import { emptyBelief, Street, sum, totalOf } from './belief';
 import { chartRoutes } from './routes';
 import { freshSenses } from './senses';
-import type { Outing } from './state';
+import type { Trip } from './state';
+import { nothingHeard } from './state';
 import { WATCH } from './thresholds';
 import type { Goals } from './types';
 
-export function wake(goals: Goals, at: number): Outing {
+export function wake(goals: Goals, at: number): Trip {
   return {
     phase: 'checking',
     manual: false,
@@ -16,7 +17,9 @@ export function wake(goals: Goals, at: number): Outing {
     routes: chartRoutes(goals, []),
     senses: freshSenses(at),
     estimate: null,
-    heard: { at, stationId: null, standing: 0 },
+    heard: nothingHeard(at),
+    coverage: { passed: 0, heard: 0 },
+    lastNear: null,
     lastFix: null,
     doubtedAt: -Infinity,
     clearSince: null,
@@ -27,27 +30,34 @@ export function wake(goals: Goals, at: number): Outing {
   };
 }
 
-export function startRide(outing: Outing, at: number): Outing {
-  const originId = outing.originId ?? outing.estimate?.stationId ?? null;
+/**
+ * Fidgeting can pass for a train pulling out. So where fixes trickle in, as on
+ * a platform or in the office above it, a ride waits for them to stop.
+ */
+export const mayHaveLeft = ({ phase, heard }: Trip, at: number): boolean =>
+  phase === 'riding' || !heard.roofed || at - heard.at >= WATCH.leftAfterMs;
+
+export function startRide(trip: Trip, at: number): Trip {
+  const originId = trip.originId ?? trip.estimate?.stationId ?? null;
   const routes = chartRoutes(
-    outing.routes.goals,
+    trip.routes.goals,
     originId === null ? [] : [originId]
   );
-  return { ...outing, phase: 'riding', originId, routes, progressAt: at };
+  return { ...trip, phase: 'riding', originId, routes, progressAt: at };
 }
 
 /** Saved stations stop drawing the rider once the train has reached them. */
-function noteVisit(outing: Outing): Outing {
-  const { estimate, routes, alertedIds } = outing;
-  if (!estimate || !alertedIds.includes(estimate.stationId)) return outing;
-  if (routes.visited.includes(estimate.stationId)) return outing;
+function noteVisit(trip: Trip): Trip {
+  const { estimate, routes, alertedIds } = trip;
+  if (!estimate || !alertedIds.includes(estimate.stationId)) return trip;
+  if (routes.visited.includes(estimate.stationId)) return trip;
   return {
-    ...outing,
+    ...trip,
     routes: chartRoutes(routes.goals, [...routes.visited, estimate.stationId]),
   };
 }
 
-function restsAtDestination({ estimate, originId, routes }: Outing): boolean {
+function restsAtDestination({ estimate, originId, routes }: Trip): boolean {
   // A train held just beyond one saved station may still be going to another.
   if (!estimate || estimate.next || estimate.stationId === originId)
     return false;
@@ -57,30 +67,41 @@ function restsAtDestination({ estimate, originId, routes }: Outing): boolean {
   );
 }
 
-function followRide(outing: Outing, at: number): Outing | null {
-  const { belief, senses, routes } = outing;
-  if (at - outing.progressAt > WATCH.noProgressMs) return null;
-  if (at - outing.activeAt > WATCH.giveUpMs) return null;
-  if (at - senses.movedAt > WATCH.restMs && restsAtDestination(outing))
+function followRide(trip: Trip, at: number): Trip | null {
+  const { belief, senses, routes } = trip;
+  if (at - trip.progressAt > WATCH.noProgressMs) return null;
+  if (at - trip.activeAt > WATCH.giveUpMs) return null;
+  if (at - senses.movedAt > WATCH.restMs && restsAtDestination(trip))
     return null;
-  if (sum(belief.street) < WATCH.offTrain) return noteVisit(outing);
+  const neverLeft =
+    trip.alertedIds.length === 0 &&
+    sum(belief.stations.get(trip.originId ?? '') ?? []) >= WATCH.aboard;
+  if (neverLeft)
+    return {
+      ...trip,
+      phase: 'watching',
+      routes: chartRoutes(routes.goals, []),
+    };
+  const onFoot = sum(belief.street) - belief.street[Street.driving];
+  if (onFoot < WATCH.walkedAway) return noteVisit(trip);
   // The rider has walked away. Another station may be near, so keep looking.
-  const { heard, steppedAt, clearSince } = outing;
   return {
-    ...wake(routes.goals, at),
-    belief,
-    senses,
-    heard,
-    steppedAt,
-    clearSince,
+    ...trip,
+    phase: 'checking',
+    manual: false,
+    routes: chartRoutes(routes.goals, []),
+    estimate: null,
+    lastFix: null,
+    activeAt: at,
+    originId: null,
+    alertedIds: [],
   };
 }
 
-function followWatch(outing: Outing, at: number): Outing | null {
-  const { belief, senses, estimate, manual, phase, lastFix, clearSince } =
-    outing;
+function followWatch(trip: Trip, at: number): Trip | null {
+  const { belief, senses, estimate, manual, phase, lastFix, clearSince } = trip;
   const patience = phase === 'watching' ? WATCH.giveUpMs : WATCH.checkMs;
-  if (at - outing.activeAt > patience) return null;
+  if (at - trip.activeAt > patience) return null;
 
   const waitingAt =
     estimate && sum(belief.stations.get(estimate.stationId) ?? []) >= 0.5
@@ -97,21 +118,21 @@ function followWatch(outing: Outing, at: number): Outing | null {
     const isClear = clearSince !== null && at - clearSince >= WATCH.goneMs;
     if (isClear && sum(belief.street) >= WATCH.offTrain) return null;
   }
-  if (waitingAt === null) return outing;
+  if (waitingAt === null) return trip;
   const arrived =
     lastFix?.stationId === waitingAt &&
-    (phase === 'checking' || outing.originId !== waitingAt);
+    (phase === 'checking' || trip.originId !== waitingAt);
   return arrived
-    ? { ...outing, phase: 'watching', originId: waitingAt, activeAt: at }
-    : { ...outing, originId: waitingAt };
+    ? { ...trip, phase: 'watching', originId: waitingAt, activeAt: at }
+    : { ...trip, originId: waitingAt };
 }
 
-/** Moves an outing to the phase its belief calls for. Null lets the phone sleep. */
-export function follow(outing: Outing, at: number): Outing | null {
-  const aboard = totalOf(outing.belief.trains);
-  const active = aboard >= 0.5 ? { ...outing, activeAt: at } : outing;
+/** Moves a trip to the phase its belief calls for. Null lets the phone sleep. */
+export function follow(trip: Trip, at: number): Trip | null {
+  const aboard = totalOf(trip.belief.trains);
+  const active = aboard >= 0.5 ? { ...trip, activeAt: at } : trip;
   if (active.phase === 'riding') return followRide(active, at);
-  return aboard >= WATCH.aboard
+  return aboard >= WATCH.aboard && mayHaveLeft(active, at)
     ? startRide(active, at)
     : followWatch(active, at);
 }

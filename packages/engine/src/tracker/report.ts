@@ -1,8 +1,8 @@
-// What the rest of the alarm is told about an outing.
+// What the rest of the alarm is told about a trip.
 
 import type { Approach, RideState } from '../model';
 import { isMoving } from './senses';
-import type { Outing } from './state';
+import type { Trip } from './state';
 import { ALERT, WATCH } from './thresholds';
 import type { DueAlert, Goals, RideReport } from './types';
 
@@ -16,7 +16,7 @@ const IDLE: RideState = {
   alertedStationIds: [],
 };
 
-const ASLEEP: RideReport = {
+export const ASLEEP: RideReport = {
   awake: false,
   locating: false,
   state: IDLE,
@@ -24,26 +24,23 @@ const ASLEEP: RideReport = {
   forecast: null,
 };
 
-const isEstimated = ({ lastFix, estimate, steppedAt }: Outing): boolean =>
+const isEstimated = ({ lastFix, estimate, steppedAt }: Trip): boolean =>
   !lastFix ||
   lastFix.stationId !== estimate?.stationId ||
   steppedAt - lastFix.at > WATCH.freshFixMs;
 
-export const describeAlert = (
-  outing: Outing,
-  approach: Approach
-): DueAlert => ({
+export const describeAlert = (trip: Trip, approach: Approach): DueAlert => ({
   ...approach,
-  trainAtStationId: outing.estimate?.stationId ?? approach.stationId,
-  estimated: isEstimated(outing),
+  trainAtStationId: trip.estimate?.stationId ?? approach.stationId,
+  estimated: isEstimated(trip),
 });
 
-function forecast(outing: Outing, leadStops: number): RideReport['forecast'] {
-  const next = outing.estimate?.next;
+function forecast(trip: Trip, leadStops: number): RideReport['forecast'] {
+  const next = trip.estimate?.next;
   if (
     !next ||
-    next.stationId === outing.originId ||
-    outing.alertedIds.includes(next.stationId)
+    next.stationId === trip.originId ||
+    trip.alertedIds.includes(next.stationId)
   )
     return null;
   const stopsAway = Math.min(leadStops, next.stopsAway);
@@ -53,17 +50,17 @@ function forecast(outing: Outing, leadStops: number): RideReport['forecast'] {
   );
   return {
     alert: {
-      ...describeAlert(outing, { ...next, stopsAway, secondsAway }),
+      ...describeAlert(trip, { ...next, stopsAway, secondsAway }),
       estimated: true,
     },
     inMs: Math.max(0, next.secondsAway - secondsAway) * 1000,
   };
 }
 
-export function reportRide(outing: Outing | null, goals: Goals): RideReport {
-  if (!outing) return ASLEEP;
-  const { phase, estimate, lastFix } = outing;
-  const locating = isMoving(outing.senses, outing.steppedAt);
+export function reportRide(trip: Trip | null, goals: Goals): RideReport {
+  if (!trip) return ASLEEP;
+  const { phase, estimate, lastFix } = trip;
+  const locating = isMoving(trip.senses, trip.steppedAt);
   if (phase === 'checking') return { ...ASLEEP, awake: true, locating };
 
   const riding = phase === 'riding';
@@ -78,16 +75,16 @@ export function reportRide(outing: Outing | null, goals: Goals): RideReport {
       lineId: hop?.lineId ?? null,
       direction: hop?.direction ?? null,
       estimatedStationId: estimate?.stationId ?? null,
-      alertedStationIds: outing.alertedIds,
+      alertedStationIds: trip.alertedIds,
     },
     card:
       riding && estimate
         ? {
             stationId: estimate.stationId,
-            estimated: isEstimated(outing),
+            estimated: isEstimated(trip),
             next: estimate.next,
           }
         : null,
-    forecast: riding ? forecast(outing, goals.leadStops) : null,
+    forecast: riding ? forecast(trip, goals.leadStops) : null,
   };
 }

@@ -5,6 +5,7 @@ import type { Belief } from './belief';
 import type { Estimate } from './estimate';
 import type { Routes } from './routes';
 import type { Senses } from './senses';
+import { FIX } from './thresholds';
 
 export interface StationFix {
   stationId: string;
@@ -18,9 +19,25 @@ export interface Heard {
   stationId: string | null;
   /** How many fixes in a row came there while the rider was not walking. */
   standing: number;
+  /** It came after a pause, as fixes do indoors and on underground platforms. */
+  roofed: boolean;
 }
 
-export interface Outing {
+/** Dated so that the first fix neither looks hasty nor ends a long silence. */
+export const nothingHeard = (at: number): Heard => ({
+  at: at - FIX.skyGapMs,
+  stationId: null,
+  standing: 0,
+  roofed: false,
+});
+
+/** Underground stops passed, and how many of them gave a fix. */
+export interface Coverage {
+  passed: number;
+  heard: number;
+}
+
+export interface Trip {
   /** 'checking' is awake with no station yet, as after leaving a fence. */
   phase: 'checking' | 'watching' | 'riding';
   /** The rider asked for this watch, so it is not given up early. */
@@ -33,8 +50,11 @@ export interface Outing {
   estimate: Estimate | null;
 
   heard: Heard;
+  coverage: Coverage;
   /** The last fix that the belief agreed was at a station. */
   lastFix: StationFix | null;
+  /** The last good fix near a station, agreed or not. */
+  lastNear: StationFix | null;
   /** When a fix last contradicted everything that was believed. */
   doubtedAt: number;
   /** Since when good fixes have been well away from every station. */

@@ -17,16 +17,12 @@ import {
   sum,
   totalOf,
 } from './belief';
-import type { Outing } from './state';
+import type { Trip } from './state';
 import { SUGGEST } from './thresholds';
 
 /** How a train could have come here from the last known station, in the time. */
-export function runTo(
-  outing: Outing,
-  stationId: string,
-  at: number
-): Hop[] | null {
-  const { lastFix, originId, routes, senses } = outing;
+export function runTo(trip: Trip, stationId: string, at: number): Hop[] | null {
+  const { lastFix, originId, routes, senses } = trip;
   const fromId = lastFix?.stationId ?? originId;
   if (fromId === null || fromId === stationId) return null;
   // A fence is reported late and a bare fix is believed, so neither bounds the time.
@@ -35,14 +31,14 @@ export function runTo(
       ? ((at - lastFix.at) / 1000) * SUGGEST.haste + SUGGEST.slackSec
       : Infinity;
   // Neighbouring fences overlap: one just entered is not where a ride began.
-  if (!lastFix && at - outing.activeAt < SUGGEST.sinceEntryMs) return null;
+  if (!lastFix && at - trip.activeAt < SUGGEST.sinceEntryMs) return null;
   return quickestRun(routes.tracks, fromId, stationId, withinSec);
 }
 
 /** Gives a station that a fix fell in a little weight, in place. */
 export function suggestStation(
   belief: Belief,
-  { lastFix, routes }: Outing,
+  { lastFix, routes }: Trip,
   stationId: string,
   run: Hop[] | null
 ): void {
@@ -65,11 +61,11 @@ export function suggestStation(
 
 /** With no shake to check it against, a station fix is simply believed. */
 export function believeStation(
-  outing: Outing,
+  trip: Trip,
   stationIds: string[],
   runs: (Hop[] | null)[]
 ): Belief {
-  const { belief: before, lastFix, routes } = outing;
+  const { belief: before, lastFix, routes } = trip;
   const belief = emptyBelief();
   const run = runs.find(Boolean);
   if (lastFix && stationIds.includes(lastFix.stationId)) {
@@ -89,7 +85,7 @@ export function believeStation(
  * passing by, waiting inside or already pulling out.
  */
 export function suggestCrossing(
-  { belief: before, routes }: Outing,
+  { belief: before, routes }: Trip,
   stationId: string,
   entered: boolean
 ): Belief {

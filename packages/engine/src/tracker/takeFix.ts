@@ -1,32 +1,42 @@
-// Takes one fix into an outing: decides how far to trust it, weighs it, and
+// Takes one fix into a trip: decides how far to trust it, weighs it, and
 // notes the station it confirms.
 
 import type { NearbyStop } from '../network/networkMap';
 import type { Hop } from '../network/tracks';
 import type { Belief } from './belief';
-import { copyOf, normalise, Street, totalOf, weightByStation } from './belief';
+import {
+  copyOf,
+  normalise,
+  scale,
+  Street,
+  totalOf,
+  weightByStation,
+} from './belief';
 import type { Reception } from './fixEvidence';
 import { weighStationFix, weighStreetFix } from './fixEvidence';
 import type { FixFit } from './fixFit';
 import { fitFix } from './fixFit';
-import type { Outing } from './state';
+import type { Reach } from './reach';
+import { reachOf } from './reach';
+import { noteCoverage } from './silenceEvidence';
+import type { Trip } from './state';
 import { believeStation, runTo, suggestStation } from './suggestions';
 import { FIX, SHAKE, WATCH } from './thresholds';
 import type { Sighting } from './types';
 
 export interface Taken {
-  outing: Outing;
+  trip: Trip;
   /** The hops from the last confirmed station, when this fix confirms a new one. */
   run: Hop[] | null;
 }
 
 function receptionOf(
-  outing: Outing,
+  trip: Trip,
   fix: Sighting,
   fit: FixFit,
   at: number
 ): Reception {
-  const { lastFix, heard, routes } = outing;
+  const { lastFix, heard, routes } = trip;
   const fitOf = (stationId: string | null | undefined): number =>
     stationId ? fit.station(routes.goals.map.stations.get(stationId)!) : 0;
   // Fixes in quick succession come from satellites, which are neither stale nor underground.
@@ -44,18 +54,20 @@ const onRailway = ({ stations, trains }: Belief): number =>
   totalOf(stations) + totalOf(trains);
 
 function weigh(
-  outing: Outing,
+  trip: Trip,
   fix: Sighting,
   stationIds: string[],
   runs: (Hop[] | null)[],
+  reach: Reach,
   at: number
-): Outing {
-  const { routes, doubtedAt } = outing;
+): Trip {
+  const { routes, doubtedAt } = trip;
   const fit = fitFix(fix);
-  const reception = receptionOf(outing, fix, fit, at);
-  const belief = copyOf(outing.belief);
+  const reception = receptionOf(trip, fix, fit, at);
+  const belief = copyOf(trip.belief);
+  if (reach !== 'onFoot') scale(belief.street, FIX.wild, 0, Street.driving);
   if (stationIds.length > 0) {
-    stationIds.forEach((id, i) => suggestStation(belief, outing, id, runs[i]));
+    stationIds.forEach((id, i) => suggestStation(belief, trip, id, runs[i]));
     weighStationFix(belief, fit, reception, routes.goals.map);
   } else {
     weighStreetFix(belief, fit, reception, routes);
@@ -66,35 +78,41 @@ function weigh(
   const doubtful =
     fix.accuracyM > FIX.wifiM &&
     !runs.some(Boolean) &&
-    onRailway(outing.belief) > 0.5 &&
+    onRailway(trip.belief) > 0.5 &&
     onRailway(belief) < FIX.doubt;
-  if (doubtful && at - doubtedAt < FIX.echoMs) return outing;
+  if (doubtful && at - doubtedAt < FIX.echoMs) return trip;
   return {
-    ...outing,
+    ...trip,
     belief: normalise(belief),
     doubtedAt: doubtful ? at : doubtedAt,
   };
 }
 
 function clearSince(
-  outing: Outing,
+  trip: Trip,
   fix: Sighting,
   near: NearbyStop[],
   at: number
 ): number | null {
-  if (fix.accuracyM > FIX.sharpM) return outing.clearSince;
+  if (fix.accuracyM > FIX.sharpM) return trip.clearSince;
   // A vehicle may be a train between stations, so it is followed further.
   const isClear =
     near.length === 0 &&
-    (outing.belief.street[Street.driving] < WATCH.maybeDriving ||
-      outing.routes.goals.map.stopsNear(fix, WATCH.clearDrivingM).length === 0);
-  return isClear ? (outing.clearSince ?? at) : null;
+    (trip.belief.street[Street.driving] < WATCH.maybeDriving ||
+      trip.routes.goals.map.stopsNear(fix, WATCH.clearDrivingM).length === 0);
+  return isClear ? (trip.clearSince ?? at) : null;
 }
 
-export function takeFix(before: Outing, fix: Sighting, at: number): Taken {
+export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   const { shake } = before.senses;
   const tooSoon = shake !== null && at - before.heard.at < FIX.minGapMs;
-  if (tooSoon || fix.ageMs > FIX.maxAgeMs) return { outing: before, run: null };
+  // Only Wi-Fi and cell towers put a phone in the wrong part of town.
+  const reach =
+    shake !== null && fix.accuracyM > FIX.wifiM
+      ? reachOf(before, fix, at, 2 * fix.accuracyM)
+      : 'onFoot';
+  if (tooSoon || fix.ageMs > FIX.maxAgeMs || reach === 'none')
+    return { trip: before, run: null };
 
   const near = before.routes.goals.map.stopsNear(fix, WATCH.clearM);
   const within = near.filter(
@@ -106,31 +124,41 @@ export function takeFix(before: Outing, fix: Sighting, at: number): Taken {
   const weighed =
     shake === null && atStation
       ? { ...before, belief: believeStation(before, stationIds, runs) }
-      : weigh(before, fix, stationIds, runs, at);
+      : weigh(before, fix, stationIds, runs, reach, at);
+
+  if (weighed === before) return { trip: before, run: null };
 
   const stationId = stationIds[0] ?? null;
+  const placed =
+    near.length > 0 && fix.accuracyM <= FIX.sharpM && weighed.doubtedAt !== at;
   // A fix on the way in says nothing of the signal on the platform.
   const stood = (shake ?? Infinity) < SHAKE.belowWalking ? 1 : 0;
   const standing =
     stationId === before.heard.stationId
       ? before.heard.standing + stood
       : stood;
-  const outing = {
+  const trip = {
     ...weighed,
-    heard: { at, stationId, standing },
+    heard: {
+      at,
+      stationId,
+      standing,
+      roofed: at - before.heard.at >= FIX.skyGapMs,
+    },
+    lastNear: placed ? { stationId: near[0].station.id, at } : before.lastNear,
     clearSince: clearSince(weighed, fix, near, at),
   };
-  if (!atStation) return { outing, run: null };
+  if (!atStation) return { trip, run: null };
 
-  const weights = weightByStation(outing.belief);
+  const weights = weightByStation(trip.belief);
   const agreed = stationIds.findIndex(
     id => (weights.get(id) ?? 0) >= FIX.agreed
   );
-  if (agreed < 0) return { outing, run: null };
+  if (agreed < 0) return { trip, run: null };
   const lastFix = { stationId: stationIds[agreed], at };
   const isNew = lastFix.stationId !== before.lastFix?.stationId;
-  return {
-    outing: { ...outing, lastFix, progressAt: isNew ? at : before.progressAt },
-    run: runs[agreed],
-  };
+  const run = runs[agreed];
+  const coverage = run ? noteCoverage(trip.coverage, run) : trip.coverage;
+  const progressAt = isNew ? at : trip.progressAt;
+  return { trip: { ...trip, lastFix, coverage, progressAt }, run };
 }

@@ -23,7 +23,7 @@ export const RIDER = {
   pullOut: 0.2,
   pause: 0.03,
   resume: 0.1,
-  hail: 0.01,
+  hail: 0.029,
   park: 0.01,
 };
 
@@ -31,7 +31,7 @@ export const CHANCE = {
   hold: 0.008,
   linger: 0.13,
   alightAtSaved: 0.5,
-  alightElsewhere: 0.02,
+  alightElsewhere: 0.01,
   stepOn: 0.015,
   slipOn: 0.002,
   runOn: 0.002,
@@ -68,9 +68,9 @@ export const FIX = {
   bend: 0.12,
   streetM: 120,
   tail: 4,
-  wild: 0.003,
+  wild: 0.0075,
   stale: 0.05,
-  tunnel: 0.03,
+  tunnel: 0.018,
   sharpM: 100,
   vagueM: 300,
   skyGapMs: 15_000,
@@ -86,11 +86,20 @@ export const FIX = {
   agreed: 0.6,
 };
 
+export const REACH = {
+  slackM: 600,
+  runningSpeed: 3,
+  trainSpeed: 30,
+};
+
 export const SILENCE = {
   openMs: 25_000,
   openUntilMs: 75_000,
-  street: 0.75,
-  open: 0.75,
+  street: 0.64,
+  open: 0.64,
+  stop: 0.3,
+  doubtStops: 1,
+  fadeMs: 600_000,
   fixesForSignal: 2,
   platformMs: 45_000,
   platformUntilMs: 150_000,
@@ -115,6 +124,9 @@ export const SUGGEST = {
 
 export const ALERT = {
   getUpSec: 45,
+  aboard: 0.7,
+  overrunStops: 2,
+  staleMs: 300_000,
   soonSec: 150,
   sure: 0.9,
   reached: 0.5,
@@ -125,11 +137,13 @@ export const ALERT = {
 
 export const WATCH = {
   aboard: 0.85,
+  leftAfterMs: 40_000,
   stillMs: 90_000,
   restMs: 180_000,
   unmovedMs: 30_000,
   giveUpMs: 25 * 60_000,
   noProgressMs: 90 * 60_000,
+  walkedAway: 0.9,
   offTrain: 0.97,
   clearM: 300,
   goneMs: 30_000,
@@ -147,6 +161,7 @@ export const BELIEF = {
 
 export const CARD = {
   least: 0.2,
+  goBack: 0.85,
   loyalty: 1.3,
   show: 0.55,
   keep: 0.2,

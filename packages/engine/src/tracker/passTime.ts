@@ -1,0 +1,62 @@
+// Moves a trip through time: one weighed step for each tick, and unweighed steps
+// for the ticks that never came.
+
+import type { MotionReading } from '../ports';
+import { advance } from './advance';
+import { normalise } from './belief';
+import { weighSilence } from './silenceEvidence';
+import type { Reviewed } from './review';
+import { review } from './review';
+import { isMoving, sense } from './senses';
+import { weighShake } from './shakeEvidence';
+import type { Trip } from './state';
+import { nothingHeard } from './state';
+import { ALERT, STEP_SEC } from './thresholds';
+import type { DueAlert } from './types';
+
+const STEP_MS = STEP_SEC * 1000;
+
+function step(trip: Trip, shake: number | null): Reviewed {
+  const { routes } = trip;
+  let { senses } = trip;
+  const steppedAt = trip.steppedAt + STEP_MS;
+  const belief = advance(trip.belief, routes, senses.shake !== null);
+  if (shake !== null) {
+    senses = { ...senses, levels: weighShake(belief, shake, senses.levels) };
+    if (isMoving(senses, steppedAt)) weighSilence(belief, trip, steppedAt);
+  }
+  return review(
+    { ...trip, belief: normalise(belief), senses, steppedAt },
+    steppedAt
+  );
+}
+
+/** Goes step by step, so that a gap cannot jump over an alert. */
+export function catchUp(before: Trip, until: number): Reviewed {
+  let trip = before;
+  const due: DueAlert[] = [];
+  while (until - trip.steppedAt >= STEP_MS * 1.5) {
+    const next = step(trip, null);
+    trip = next.trip;
+    const lateMs = until - trip.steppedAt;
+    due.push(
+      ...next.due.filter(
+        ({ secondsAway }) => lateMs - secondsAway * 1000 <= ALERT.staleMs
+      )
+    );
+  }
+  return { trip, due };
+}
+
+export function tick(
+  before: Trip,
+  motion: MotionReading | null,
+  at: number
+): Reviewed {
+  const senses = sense(before.senses, motion, at);
+  // Silence counts only from when fixes were last asked for.
+  const heard = isMoving(before.senses, at) ? before.heard : nothingHeard(at);
+  const trip = { ...before, senses, heard };
+  if (at - trip.steppedAt < STEP_MS / 2) return { trip, due: [] };
+  return step(trip, senses.missed === 0 ? senses.shake : null);
+}

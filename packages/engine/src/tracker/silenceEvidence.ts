@@ -1,0 +1,64 @@
+// What the lack of a fix says. Fixes come every few seconds under open sky and
+// every half minute on a platform with signal, so silence counts against both.
+
+import type { Hop } from '../network/tracks';
+import type { Belief } from './belief';
+import { scale } from './belief';
+import { DWELL_STAGES, FIRST_RUN } from './stages';
+import type { Coverage, Trip } from './state';
+import { SILENCE } from './thresholds';
+
+const inTheOpen = ({ from, to }: Hop): boolean =>
+  !from.platform.underground && !to.platform.underground;
+
+/** Counts the underground stops of a run, of which only the last gave a fix. */
+export function noteCoverage(
+  { heard, passed }: Coverage,
+  run: Hop[]
+): Coverage {
+  const buried = run.map(hop => hop.to.platform.underground);
+  return {
+    heard: heard + Number(buried[buried.length - 1]),
+    passed: passed + buried.filter(Boolean).length,
+  };
+}
+
+/** Weighs a belief in place. */
+export function weighSilence(
+  belief: Belief,
+  { heard, coverage, routes }: Trip,
+  at: number
+): void {
+  const silentMs = at - heard.at;
+  if (silentMs < SILENCE.openMs) return;
+  scale(belief.street, SILENCE.street);
+
+  // On the railway only for a while: a steel car can block the sky as well.
+  const skyLost = silentMs <= SILENCE.openUntilMs;
+  const hadSignal = heard.standing >= SILENCE.fixesForSignal;
+  const lostAtId =
+    hadSignal &&
+    silentMs >= SILENCE.platformMs &&
+    silentMs <= SILENCE.platformUntilMs
+      ? heard.stationId
+      : null;
+  // Where most stops give a fix, a train with none has probably not reached one.
+  const start = Number(hadSignal);
+  const share =
+    (coverage.heard + start) / (coverage.passed + start + SILENCE.doubtStops);
+  const unheard =
+    1 - SILENCE.stop * share * Math.exp(-silentMs / SILENCE.fadeMs);
+
+  belief.stations.forEach((weights, id) => {
+    const { platforms } = routes.goals.map.stations.get(id)!;
+    if (skyLost && !platforms.some(({ underground }) => underground))
+      scale(weights, SILENCE.open);
+    else if (id === lostAtId) scale(weights, SILENCE.platform);
+  });
+  belief.trains.forEach((weights, hop) => {
+    const { id } = hop.from.station;
+    if (skyLost && inTheOpen(hop)) scale(weights, SILENCE.open);
+    else if (id === lostAtId) scale(weights, SILENCE.platform, 0, FIRST_RUN);
+    else if (id !== heard.stationId) scale(weights, unheard, 0, DWELL_STAGES);
+  });
+}
