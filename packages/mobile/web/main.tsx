@@ -16,9 +16,9 @@ const bare = new URLSearchParams(location.search).has('bare');
 void ready.then(() =>
   createRoot(document.getElementById('root')!).render(
     bare ? (
-      <div className="app">
+      <main className="app">
         <App alarm={alarm} />
-      </div>
+      </main>
     ) : (
       <PaletteProvider>
         <Preview />

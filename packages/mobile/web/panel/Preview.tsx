@@ -60,9 +60,9 @@ export default function Preview(): ReactElement {
         <Panel onSetUp={() => setLaunches(launches + 1)} />
       </div>
       <div className="handset">
-        <div className="app">
+        <main className="app">
           <App key={launches} alarm={alarm} />
-        </div>
+        </main>
       </div>
       <div className="column">
         <PhoneOutput />
