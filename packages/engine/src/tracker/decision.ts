@@ -8,32 +8,46 @@ import type { Routes } from './routes';
 import { stagesOf } from './stages';
 import { ALERT } from './thresholds';
 
-/** The chances for one saved station. Each is part of `bound`. */
+/** What the belief says about one saved station. */
 export interface Outlook {
   stationId: string;
-  /** On a train that will stop there. */
+  /** The chance of being on a train that will stop there. */
   bound: number;
-  /** At or past the stop where the alert is due. */
-  due: number;
-  /** Due, or close enough that an alert would not be a nuisance. */
+  /** Of that, within the lead or so close that an alert would be no nuisance. */
   soon: number;
-  /** Within the time it takes to get up. */
+  /** Of that, within the time it takes to get up. */
   urgent: number;
-  /** Sums over `bound`, for the expected distance and time. */
-  stops: number;
+  /** Time to go, weighted by chance. */
   seconds: number;
+  /** For trains at the estimated station, the chance of each count of stops to go. */
+  byStops: number[];
 }
 
-export function lookAhead(belief: Belief, routes: Routes): Outlook[] {
+/** The weight of the stages that are within some time of the hop's end. */
+function weightWithin(
+  weights: number[],
+  secondsLeft: number[],
+  seconds: number
+): number {
+  let total = 0;
+  for (let i = 0; seconds > 0 && i < weights.length; i++)
+    if (secondsLeft[i] <= seconds) total += weights[i];
+  return total;
+}
+
+export function lookAhead(
+  belief: Belief,
+  routes: Routes,
+  estimatedId: string | null
+): Outlook[] {
   const { saved, leadStops } = routes.goals;
-  const outlooks = saved.map(({ stationId }) => ({
+  const outlooks = saved.map(({ stationId }): Outlook => ({
     stationId,
     bound: 0,
-    due: 0,
     soon: 0,
     urgent: 0,
-    stops: 0,
     seconds: 0,
+    byStops: [],
   }));
   belief.trains.forEach((weights, hop) => {
     const prospects = routes.prospects(hop);
@@ -46,41 +60,44 @@ export function lookAhead(belief: Belief, routes: Routes): Outlook[] {
 
     for (const { stationId, stopsAway, secondsAway, chance } of prospects) {
       const outlook = outlooks.find(each => each.stationId === stationId)!;
-      const within = (seconds: number): number => {
-        let total = 0;
-        for (let i = 0; secondsAway < seconds && i < weights.length; i++) {
-          if (secondsAway + secondsLeft[i] <= seconds) total += weights[i];
-        }
-        return total;
-      };
-      const urgent = within(ALERT.getUpSec);
-      outlook.soon +=
-        chance * (stopsAway <= leadStops ? weight : within(ALERT.soonSec));
+      const soon =
+        stopsAway <= leadStops
+          ? weight
+          : weightWithin(weights, secondsLeft, ALERT.soonSec - secondsAway);
       outlook.bound += chance * weight;
-      outlook.due += chance * (stopsAway <= leadStops ? weight : urgent);
-      outlook.urgent += chance * urgent;
-      outlook.stops += chance * weight * stopsAway;
+      outlook.soon += chance * soon;
+      outlook.urgent +=
+        chance *
+        weightWithin(weights, secondsLeft, ALERT.getUpSec - secondsAway);
       outlook.seconds += chance * (weight * secondsAway + toNextStop);
+      if (hop.from.station.id !== estimatedId) continue;
+      while (outlook.byStops.length <= stopsAway) outlook.byStops.push(0);
+      outlook.byStops[stopsAway] += chance * weight;
     }
   });
   return outlooks;
 }
 
-export function shouldAlert({ bound, due, soon, urgent }: Outlook): boolean {
+export function shouldAlert(
+  { bound, soon, urgent, byStops }: Outlook,
+  leadStops: number
+): boolean {
   if (soon >= ALERT.likely && urgent >= soon * ALERT.risk) return true;
-  return (
-    bound >= ALERT.sure &&
-    (due >= bound * ALERT.reached || urgent >= bound * ALERT.riskIfSure)
-  );
+  if (bound < ALERT.sure) return false;
+  // While an express and a local both fit, only the clock may hurry the alert.
+  const reached =
+    sum(byStops.slice(0, leadStops + 1)) > sum(byStops) * ALERT.reached;
+  return reached || urgent >= bound * ALERT.riskIfSure;
 }
 
 export const approachOf = ({
   stationId,
   bound,
-  stops,
   seconds,
+  byStops,
 }: Outlook): Approach => ({
   stationId,
-  stopsAway: Math.round(stops / bound),
+  // When the estimate is on another route, only a train about to arrive matters.
+  stopsAway: Math.max(1, byStops.indexOf(Math.max(...byStops))),
   secondsAway: Math.round(seconds / bound),
 });

@@ -7,7 +7,6 @@ import type { Belief } from './belief';
 import { sum, weightByStation } from './belief';
 import type { Outlook } from './decision';
 import { approachOf } from './decision';
-import type { Routes } from './routes';
 import { CARD } from './thresholds';
 
 export interface Estimate {
@@ -19,14 +18,16 @@ export interface Estimate {
   next: Approach | null;
 }
 
-function likeliestStation(
+export function likeliestStation(
   belief: Belief,
-  shown: Estimate | null,
-  loyalty: number
-): string | undefined {
+  shown: Estimate | null
+): string | null {
   const weights = weightByStation(belief);
-  let bestId = shown?.stationId;
-  let best = Math.max(CARD.least, (weights.get(bestId ?? '') ?? 0) * loyalty);
+  let bestId = shown?.stationId ?? null;
+  let best = Math.max(
+    CARD.least,
+    (weights.get(bestId ?? '') ?? 0) * CARD.loyalty
+  );
   weights.forEach((weight, id) => {
     if (weight > best && (id !== shown?.leftId || weight >= CARD.goBack))
       [bestId, best] = [id, weight];
@@ -44,26 +45,6 @@ function likeliestHop({ trains }: Belief, stationId: string): Hop | null {
   return bestHop;
 }
 
-/** Counts an approach's stops from a given station, so that the two agree. */
-export function stopsFrom(
-  { trains }: Belief,
-  fromId: string | undefined,
-  routes: Routes,
-  approach: Approach
-): number {
-  let { stopsAway } = approach;
-  let best = 0;
-  trains.forEach((weights, hop) => {
-    if (hop.from.station.id !== fromId) return;
-    for (const prospect of routes.prospects(hop)) {
-      if (prospect.stationId !== approach.stationId) continue;
-      const weight = sum(weights) * prospect.chance;
-      if (weight > best) [stopsAway, best] = [prospect.stopsAway, weight];
-    }
-  });
-  return stopsAway;
-}
-
 function nextSaved(
   outlooks: Outlook[],
   shown: Approach | null
@@ -72,7 +53,7 @@ function nextSaved(
   for (const outlook of outlooks) {
     const needed =
       outlook.stationId === shown?.stationId ? CARD.keep : CARD.show;
-    if (outlook.bound < needed) continue;
+    if (outlook.bound < needed || outlook.byStops.length === 0) continue;
     const approach = approachOf(outlook);
     if (!next || approach.secondsAway < next.secondsAway) next = approach;
   }
@@ -86,26 +67,16 @@ function nextSaved(
 
 export function updateEstimate(
   shown: Estimate | null,
+  stationId: string,
   belief: Belief,
-  routes: Routes,
-  outlooks: Outlook[],
-  afresh: boolean
-): Estimate | null {
-  const stationId = likeliestStation(belief, shown, afresh ? 1 : CARD.loyalty);
-  if (stationId === undefined) return null;
+  outlooks: Outlook[]
+): Estimate {
   const stays = stationId === shown?.stationId;
   const ahead = outlooks.filter(outlook => outlook.stationId !== stationId);
-  const next = nextSaved(ahead, shown?.next ?? null);
-  if (next) {
-    const counted = stays && next.stationId === shown.next?.stationId;
-    next.stopsAway = counted
-      ? shown.next!.stopsAway
-      : stopsFrom(belief, stationId, routes, next);
-  }
   return {
     stationId,
     leftId: stays ? shown.leftId : (shown?.stationId ?? null),
     hop: likeliestHop(belief, stationId),
-    next,
+    next: nextSaved(ahead, shown?.next ?? null),
   };
 }

@@ -70,7 +70,6 @@ function restsAtDestination({ estimate, originId, routes }: Trip): boolean {
 function followRide(trip: Trip, at: number): Trip | null {
   const { belief, senses, routes } = trip;
   if (at - trip.progressAt > WATCH.noProgressMs) return null;
-  if (at - trip.activeAt > WATCH.giveUpMs) return null;
   if (at - senses.movedAt > WATCH.restMs && restsAtDestination(trip))
     return null;
   const neverLeft =

@@ -5,7 +5,7 @@ import type { Approach } from '../model';
 import type { Hop } from '../network/tracks';
 import { totalOf } from './belief';
 import { approachOf, lookAhead, shouldAlert } from './decision';
-import { stopsFrom, updateEstimate } from './estimate';
+import { likeliestStation, updateEstimate } from './estimate';
 import { mayHaveLeft, startRide } from './lifecycle';
 import { describeAlert } from './report';
 import type { Trip } from './state';
@@ -31,32 +31,26 @@ function overrun({ routes }: Trip, run: Hop[]): Approach[] {
 
 export function review(before: Trip, at: number, run: Hop[] = []): Reviewed {
   const { belief, routes, phase } = before;
-  const outlooks = lookAhead(belief, routes);
+  const stationId = likeliestStation(belief, before.estimate);
+  const outlooks = lookAhead(belief, routes, stationId);
   const ripe = outlooks.filter(
-    each => shouldAlert(each) && isOwed(before, each.stationId)
+    each =>
+      shouldAlert(each, routes.goals.leadStops) &&
+      isOwed(before, each.stationId)
   );
   const underWay =
     phase === 'riding' ||
     (mayHaveLeft(before, at) && totalOf(belief.trains) >= ALERT.aboard);
-  const alerting = underWay && ripe.length > 0;
-  // An alert says where the train is, so it takes the best guess over the steady one.
-  const estimate = updateEstimate(
-    before.estimate,
-    belief,
-    routes,
-    outlooks,
-    alerting
-  );
+  const estimate =
+    stationId === null
+      ? null
+      : updateEstimate(before.estimate, stationId, belief, outlooks);
   let trip = { ...before, estimate };
-  if (!alerting && run.length === 0) return { trip, due: [] };
+  if (!underWay || ripe.length + run.length === 0) return { trip, due: [] };
 
   if (phase !== 'riding') trip = startRide(trip, at);
-  const approaches = ripe.map(approachOf).map(approach => ({
-    ...approach,
-    stopsAway: stopsFrom(belief, estimate?.stationId, routes, approach),
-  }));
   const due: DueAlert[] = [];
-  for (const approach of [...overrun(trip, run), ...approaches]) {
+  for (const approach of [...overrun(trip, run), ...ripe.map(approachOf)]) {
     if (!isOwed(trip, approach.stationId)) continue;
     trip = { ...trip, alertedIds: [...trip.alertedIds, approach.stationId] };
     due.push(describeAlert(trip, approach));

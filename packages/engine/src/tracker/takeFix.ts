@@ -103,15 +103,28 @@ function clearSince(
   return isClear ? (trip.clearSince ?? at) : null;
 }
 
+function isWorthWeighing(
+  { heard, senses }: Trip,
+  fix: Sighting,
+  at: number
+): boolean {
+  if (fix.ageMs > FIX.maxAgeMs || fix.accuracyM > FIX.vagueM) return false;
+  // A poor fix mostly repeats the error of the one before, so it waits longer.
+  const gapMs =
+    FIX.minGapMs + Math.max(0, fix.accuracyM - FIX.wifiM) * FIX.gapMsPerM;
+  return senses.shake === null || at - heard.at >= gapMs;
+}
+
+/** Only Wi-Fi and cell towers put a phone in the wrong part of town. */
+const reachOfFix = (trip: Trip, fix: Sighting, at: number): Reach =>
+  trip.senses.shake !== null && fix.accuracyM > FIX.wifiM
+    ? reachOf(trip, fix, at, 2 * fix.accuracyM)
+    : 'onFoot';
+
 export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   const { shake } = before.senses;
-  const tooSoon = shake !== null && at - before.heard.at < FIX.minGapMs;
-  // Only Wi-Fi and cell towers put a phone in the wrong part of town.
-  const reach =
-    shake !== null && fix.accuracyM > FIX.wifiM
-      ? reachOf(before, fix, at, 2 * fix.accuracyM)
-      : 'onFoot';
-  if (tooSoon || fix.ageMs > FIX.maxAgeMs || reach === 'none')
+  const reach = reachOfFix(before, fix, at);
+  if (reach === 'none' || !isWorthWeighing(before, fix, at))
     return { trip: before, run: null };
 
   const near = before.routes.goals.map.stopsNear(fix, WATCH.clearM);
@@ -120,7 +133,7 @@ export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   );
   const stationIds = [...new Set(within.map(({ station }) => station.id))];
   const runs = stationIds.map(id => runTo(before, id, at));
-  const atStation = stationIds.length > 0 && fix.accuracyM <= FIX.vagueM;
+  const atStation = stationIds.length > 0;
   const weighed =
     shake === null && atStation
       ? { ...before, belief: believeStation(before, stationIds, runs) }

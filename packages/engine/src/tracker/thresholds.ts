@@ -5,22 +5,22 @@ export const STEP_SEC = 5;
 
 export const TRAIN = {
   stages: 12,
-  fastestStage: 0.65,
-  dwellShare: 0.3,
+  fastestStage: 0.39,
+  dwellShare: 0.39,
   minDwellSec: 12,
   maxDwellSec: 26,
-  pace: 0.922,
-  release: 0.05,
-  depart: 0.08,
+  pace: 0.92,
+  release: 0.08,
+  depart: 0.05,
 };
 
 export const RIDER = {
-  aimless: 0.04,
+  aimless: 0.02,
   frequency: 0.5,
   settle: 0.08,
   pace: 0.02,
   sitDown: 0.5,
-  pullOut: 0.2,
+  pullOut: 0.13,
   pause: 0.03,
   resume: 0.1,
   hail: 0.029,
@@ -28,9 +28,9 @@ export const RIDER = {
 };
 
 export const CHANCE = {
-  hold: 0.008,
-  linger: 0.13,
-  alightAtSaved: 0.5,
+  hold: 0.002,
+  linger: 0.2,
+  alightAtSaved: 0.7,
   alightElsewhere: 0.01,
   stepOn: 0.015,
   slipOn: 0.002,
@@ -56,11 +56,12 @@ export const SHAKE = {
   handled: 0.6,
   handledSpread: 1,
   standingMemory: 11,
-  steppingSpread: 0.6,
+  steppingSpread: 0.45,
 };
 
 export const FIX = {
   maxAgeMs: 30_000,
+  gapMsPerM: 200,
   minGapMs: 2_000,
   accuracyToSpread: 0.75,
   platformM: 40,
@@ -72,7 +73,7 @@ export const FIX = {
   stale: 0.05,
   tunnel: 0.018,
   sharpM: 100,
-  vagueM: 300,
+  vagueM: 500,
   skyGapMs: 15_000,
   roofedIfQuick: 0.2,
   benefitOfDoubt: 4,
@@ -97,12 +98,12 @@ export const SILENCE = {
   openUntilMs: 75_000,
   street: 0.64,
   open: 0.64,
-  stop: 0.3,
+  stop: 0.55,
   doubtStops: 1,
   fadeMs: 600_000,
   fixesForSignal: 2,
   platformMs: 45_000,
-  platformUntilMs: 150_000,
+  platformUntilMs: 110_000,
   platform: 0.8,
 };
 
@@ -123,16 +124,16 @@ export const SUGGEST = {
 };
 
 export const ALERT = {
-  getUpSec: 45,
-  aboard: 0.7,
+  getUpSec: 60,
+  aboard: 0.55,
   overrunStops: 2,
   staleMs: 300_000,
   soonSec: 150,
   sure: 0.9,
-  reached: 0.5,
+  reached: 0.8,
   likely: 0.3,
-  risk: 0.2,
-  riskIfSure: 0.1,
+  risk: 0.25,
+  riskIfSure: 0.07,
 };
 
 export const WATCH = {
@@ -141,7 +142,7 @@ export const WATCH = {
   stillMs: 90_000,
   restMs: 180_000,
   unmovedMs: 30_000,
-  giveUpMs: 25 * 60_000,
+  giveUpMs: 35 * 60_000,
   noProgressMs: 90 * 60_000,
   walkedAway: 0.9,
   offTrain: 0.97,
@@ -163,7 +164,7 @@ export const CARD = {
   least: 0.2,
   goBack: 0.85,
   loyalty: 1.3,
-  show: 0.55,
+  show: 0.7,
   keep: 0.2,
   delaySec: 75,
 };
