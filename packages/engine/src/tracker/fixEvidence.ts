@@ -44,7 +44,11 @@ export function weighStationFix(
       const here = fit.hop(hop, along[i], hop.lengthM / runs / 2);
       const factor = floor + here * (byPlatform ? heard ** FIX.mouth : heard);
       weights[FIRST_RUN + i] *= factor;
-      weights[FIRST_RUN + runs + i] *= factor;
+      // Someone sitting by the track gives the same fixes as a train held there.
+      weights[FIRST_RUN + runs + i] *= Math.min(
+        factor,
+        floor + Math.max(1, stayed)
+      );
     }
   });
 }

@@ -4,7 +4,7 @@
 import type { MotionReading } from '../ports';
 import { advance } from './advance';
 import { normalise } from './belief';
-import { weighSilence } from './silenceEvidence';
+import { weighAbsence, weighSilence } from './silenceEvidence';
 import type { Reviewed } from './review';
 import { review } from './review';
 import { isMoving, sense } from './senses';
@@ -23,7 +23,10 @@ function step(trip: Trip, shake: number | null): Reviewed {
   const belief = advance(trip.belief, routes, senses.shake !== null);
   if (shake !== null) {
     senses = { ...senses, levels: weighShake(belief, shake, senses.levels) };
-    if (isMoving(senses, steppedAt)) weighSilence(belief, trip, steppedAt);
+    if (isMoving(senses, steppedAt)) {
+      weighAbsence(belief, trip, steppedAt);
+      weighSilence(belief, trip, steppedAt);
+    }
   }
   return review(
     { ...trip, belief: normalise(belief), senses, steppedAt },

@@ -15,7 +15,10 @@ export function reachOf(
 ): Reach {
   if (!lastNear) return 'onFoot';
   const station = routes.goals.map.stations.get(lastNear.stationId)!;
-  const beyondM = distanceM(station, place) - REACH.slackM - slackM;
+  const beyondM =
+    Math.min(...station.platforms.map(each => distanceM(each, place))) -
+    REACH.slackM -
+    slackM;
   const seconds = (at - lastNear.at) / 1000;
   if (beyondM <= seconds * REACH.runningSpeed) return 'onFoot';
   return beyondM <= seconds * REACH.trainSpeed ? 'byVehicle' : 'none';

@@ -12,7 +12,7 @@ import { isMoving } from './senses';
 import type { Trip } from './state';
 import { suggestCrossing } from './suggestions';
 import { takeFix } from './takeFix';
-import { WATCH } from './thresholds';
+import { REACH, WATCH } from './thresholds';
 import type { DueAlert, Goals, RideEvent, Sighting } from './types';
 
 export { ASLEEP, reportRide } from './report';
@@ -60,7 +60,7 @@ function onCrossing(
   if (
     !station ||
     trip.phase === 'riding' ||
-    reachOf(trip, station, at) === 'none'
+    reachOf(trip, station, at, REACH.fenceM) === 'none'
   )
     return trip;
   // Crossings are reported late, so fixes already seen know better.

@@ -4,6 +4,7 @@
 import type { Approach } from '../model';
 import type { Hop, Tracks } from '../network/tracks';
 import { tracksOf } from '../network/tracks';
+import { sum } from './belief';
 import { RIDER } from './thresholds';
 import type { Goals } from './types';
 
@@ -46,11 +47,9 @@ function remembered<K, V>(whileBusy: V, compute: (key: K) => V): (key: K) => V {
 }
 
 function asChances(choices: Choice[]): Choice[] {
-  const sum = (list: Choice[]): number =>
-    list.reduce((total, { chance }) => total + chance, 0);
-  const floor = sum(choices) * RARE;
+  const floor = sum(choices.map(({ chance }) => chance)) * RARE;
   const kept = choices.filter(({ chance }) => chance > floor);
-  const total = sum(kept);
+  const total = sum(kept.map(({ chance }) => chance));
   return kept.map(({ hop, chance }) => ({ hop, chance: chance / total }));
 }
 
@@ -58,23 +57,42 @@ export function chartRoutes(goals: Goals, visited: readonly string[]): Routes {
   const tracks = tracksOf(goals.map);
   const saved = new Set(goals.saved.map(({ stationId }) => stationId));
 
-  /** The share of a hop's trains that go on to a station the rider may want. */
-  const useful: (hop: Hop) => number = remembered(0, hop => {
-    const { id } = hop.to.station;
-    if (saved.has(id) && !visited.includes(id)) return 1;
-    let trips = 0;
-    hop.onward.forEach((count, next) => (trips += count * useful(next)));
-    return trips / hop.trips;
-  });
+  const wanted = [...saved].filter(id => !visited.includes(id));
 
-  const choice = (hop: Hop, trips: number): Choice => ({
-    hop,
-    chance: trips ** RIDER.frequency * (RIDER.aimless + useful(hop)),
-  });
-
-  const onward = remembered<Hop, Choice[]>([], hop =>
-    asChances([...hop.onward].map(([next, trips]) => choice(next, trips)))
+  /** For each wanted station, the share of a hop's trains that go on to it. */
+  const serves: (hop: Hop) => number[] = remembered(
+    wanted.map(() => 0),
+    hop =>
+      wanted.map((id, i) => {
+        if (id === hop.to.station.id) return 1;
+        let trips = 0;
+        hop.onward.forEach((count, next) => (trips += count * serves(next)[i]));
+        return trips / hop.trips;
+      })
   );
+
+  /** Each wanted station draws the rider equally, however many lines serve it. */
+  function choose(options: [Hop, number][]): Choice[] {
+    const frequent = options.map(([, trips]) => trips ** RIDER.frequency);
+    const service = wanted.map((_, i) =>
+      sum(options.map(([hop], n) => frequent[n] * serves(hop)[i]))
+    );
+    // A station that only the odd train serves from here draws less.
+    const poor = Math.max(...frequent) * RIDER.poorService;
+    return asChances(
+      options.map(([hop], n) => {
+        const draw = sum(
+          serves(hop).map((share, i) => share / (service[i] + poor))
+        );
+        return {
+          hop,
+          chance: frequent[n] * (draw + RIDER.aimless / sum(frequent)),
+        };
+      })
+    );
+  }
+
+  const onward = remembered<Hop, Choice[]>([], hop => choose([...hop.onward]));
 
   const prospects: (hop: Hop) => Prospect[] = remembered<Hop, Prospect[]>(
     [],
@@ -109,9 +127,7 @@ export function chartRoutes(goals: Goals, visited: readonly string[]): Routes {
     visited,
     isSaved: stationId => saved.has(stationId),
     boarding: remembered<string, Choice[]>([], stationId =>
-      asChances(
-        (tracks.get(stationId) ?? []).map(hop => choice(hop, hop.trips))
-      )
+      choose((tracks.get(stationId) ?? []).map(hop => [hop, hop.trips]))
     ),
     onward,
     prospects,

@@ -3,7 +3,7 @@
 
 import type { Hop } from '../network/tracks';
 import type { Belief } from './belief';
-import { scale } from './belief';
+import { InStation, scale, Street } from './belief';
 import { DWELL_STAGES, FIRST_RUN } from './stages';
 import type { Coverage, Trip } from './state';
 import { SILENCE } from './thresholds';
@@ -21,6 +21,31 @@ export function noteCoverage(
     heard: heard + Number(buried[buried.length - 1]),
     passed: passed + buried.filter(Boolean).length,
   };
+}
+
+/** On an open platform, even a short gap in its fixes suggests the train has left. */
+export function weighAbsence(
+  belief: Belief,
+  { heard, lastFix, routes }: Trip,
+  at: number
+): void {
+  const absentMs = at - (lastFix?.at ?? at);
+  if (
+    !lastFix ||
+    heard.roofed ||
+    absentMs < SILENCE.awayMs ||
+    absentMs > SILENCE.openUntilMs
+  )
+    return;
+  const { stationId } = lastFix;
+  for (const hop of routes.tracks.get(stationId)!)
+    if (hop.from.platform.underground) return;
+  scale(belief.street, SILENCE.away, Street.standing);
+  scale(belief.stations.get(stationId) ?? [], SILENCE.away, InStation.waiting);
+  belief.trains.forEach((weights, hop) => {
+    if (hop.from.station.id === stationId)
+      scale(weights, SILENCE.away, 0, FIRST_RUN);
+  });
 }
 
 /** Weighs a belief in place. */

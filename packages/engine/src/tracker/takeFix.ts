@@ -115,11 +115,12 @@ function isWorthWeighing(
   return senses.shake === null || at - heard.at >= gapMs;
 }
 
-/** Only Wi-Fi and cell towers put a phone in the wrong part of town. */
-const reachOfFix = (trip: Trip, fix: Sighting, at: number): Reach =>
-  trip.senses.shake !== null && fix.accuracyM > FIX.wifiM
-    ? reachOf(trip, fix, at, 2 * fix.accuracyM)
-    : 'onFoot';
+function reachOfFix(trip: Trip, fix: Sighting, at: number): Reach {
+  if (trip.senses.shake === null) return 'onFoot';
+  const reach = reachOf(trip, fix, at, 2 * fix.accuracyM);
+  // Only Wi-Fi and cell towers put a phone in the wrong part of town.
+  return reach === 'none' && fix.accuracyM <= FIX.wifiM ? 'byVehicle' : reach;
+}
 
 export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   const { shake } = before.senses;
@@ -143,7 +144,7 @@ export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
 
   const stationId = stationIds[0] ?? null;
   const placed =
-    near.length > 0 && fix.accuracyM <= FIX.sharpM && weighed.doubtedAt !== at;
+    atStation && fix.accuracyM <= FIX.sharpM && weighed.doubtedAt !== at;
   // A fix on the way in says nothing of the signal on the platform.
   const stood = (shake ?? Infinity) < SHAKE.belowWalking ? 1 : 0;
   const standing =

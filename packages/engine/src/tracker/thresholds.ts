@@ -15,7 +15,8 @@ export const TRAIN = {
 };
 
 export const RIDER = {
-  aimless: 0.02,
+  aimless: 0.06,
+  poorService: 0.3,
   frequency: 0.5,
   settle: 0.08,
   pace: 0.02,
@@ -88,17 +89,20 @@ export const FIX = {
 };
 
 export const REACH = {
-  slackM: 600,
+  slackM: 200,
+  fenceM: 500,
   runningSpeed: 3,
   trainSpeed: 30,
 };
 
 export const SILENCE = {
   openMs: 25_000,
+  awayMs: 12_000,
+  away: 0.4,
   openUntilMs: 75_000,
   street: 0.64,
   open: 0.64,
-  stop: 0.55,
+  stop: 0.45,
   doubtStops: 1,
   fadeMs: 600_000,
   fixesForSignal: 2,
@@ -131,7 +135,7 @@ export const ALERT = {
   soonSec: 150,
   sure: 0.9,
   reached: 0.8,
-  likely: 0.3,
+  likely: 0.28,
   risk: 0.25,
   riskIfSure: 0.07,
 };
