@@ -75,28 +75,39 @@ export function tracksOf(map: NetworkMap): Tracks {
   return laid.get(map)!;
 }
 
-/** The quickest run of hops that one train makes between two stations, if any is quick enough. */
-export function quickestRun(
+/** The hops that one train makes from one station to another. */
+export type Run = Hop[];
+
+/** A local may take this much longer than the express. The long way round a loop takes more. */
+const SLOWEST_RIVAL = 2;
+
+/** Each way that a train gets between two stations in the time, quickest first. */
+export function runsBetween(
   tracks: Tracks,
   fromId: string,
   toId: string,
   withinSec: number
-): Hop[] | null {
+): Run[] {
   const queue = (tracks.get(fromId) ?? []).map(hop => ({
     run: [hop],
     seconds: hop.seconds,
   }));
   const seen = new Set<Hop>();
+  const runs: Run[] = [];
+  let limit = withinSec;
   while (queue.length > 0) {
     const { run, seconds } = queue.sort((a, b) => b.seconds - a.seconds).pop()!;
     const last = run[run.length - 1];
-    if (seconds > withinSec) break;
-    if (last.to.station.id === toId) return run;
+    if (seconds > limit) break;
     if (seen.has(last)) continue;
     seen.add(last);
-    for (const hop of last.onward.keys()) {
-      queue.push({ run: [...run, hop], seconds: seconds + hop.seconds });
+    if (last.to.station.id === toId) {
+      runs.push(run);
+      limit = Math.min(limit, seconds * SLOWEST_RIVAL);
+      continue;
     }
+    for (const hop of last.onward.keys())
+      queue.push({ run: [...run, hop], seconds: seconds + hop.seconds });
   }
-  return null;
+  return runs;
 }

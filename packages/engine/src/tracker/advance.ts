@@ -45,12 +45,12 @@ function advanceStation(
   routes: Routes,
   { stepOn, slipOn, runOn, leave }: Chances
 ): void {
-  const { settle, pace, sitDown, pullOut } = RIDER;
+  const { settle, stroll, sitDown, pullOut } = RIDER;
   const weights = inStation(next, stationId);
   weights[InStation.walking] +=
-    walking * (1 - settle - runOn - leave) + waiting * pace;
+    walking * (1 - settle - runOn - leave) + waiting * stroll;
   weights[InStation.waiting] +=
-    waiting * (1 - pace - stepOn - slipOn) + walking * settle;
+    waiting * (1 - stroll - stepOn - slipOn) + walking * settle;
   weights[InStation.steppingOn] +=
     steppingOn * (1 - sitDown) + waiting * stepOn;
   weights[InStation.aboard] +=

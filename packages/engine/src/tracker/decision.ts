@@ -6,7 +6,7 @@ import type { Belief } from './belief';
 import { sum } from './belief';
 import type { Routes } from './routes';
 import { stagesOf } from './stages';
-import { ALERT } from './thresholds';
+import { ALERT, ALERT_BY_TIMETABLE } from './thresholds';
 
 /** What the belief says about one saved station. */
 export interface Outlook {
@@ -80,14 +80,17 @@ export function lookAhead(
 
 export function shouldAlert(
   { bound, soon, urgent, byStops }: Outlook,
-  leadStops: number
+  leadStops: number,
+  sensing: boolean
 ): boolean {
-  if (soon >= ALERT.likely && urgent >= soon * ALERT.risk) return true;
+  const { risk, riskIfSure } = sensing ? ALERT : ALERT_BY_TIMETABLE;
+  if (soon >= ALERT.likely && urgent >= soon * risk) return true;
   if (bound < ALERT.sure) return false;
   // While an express and a local both fit, only the clock may hurry the alert.
+  const withinLead = sum(byStops.slice(0, leadStops + 1));
   const reached =
-    sum(byStops.slice(0, leadStops + 1)) > sum(byStops) * ALERT.reached;
-  return reached || urgent >= bound * ALERT.riskIfSure;
+    withinLead >= bound / 2 && withinLead >= sum(byStops) * ALERT.sameRoute;
+  return reached || urgent >= bound * riskIfSure;
 }
 
 export const approachOf = ({

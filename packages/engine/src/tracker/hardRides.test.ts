@@ -86,18 +86,40 @@ test('a transfer at Times Sq, saved or not', async () => {
   expect(await verdicts(ride(), ['nyc:721N'])).toEqual(['onTime']);
 });
 
-test.each(['1', '2'])(
-  'the %s train is in time, though the other shares its stations',
-  async line => {
-    const stops =
-      line === '1'
-        ? ['nyc:120S', 'nyc:122S', 'nyc:127S']
-        : ['nyc:120S', 'nyc:127S'];
-    expect(
-      await verdicts(commute('nyc', stops, { ...dark, line }), ['nyc:127S'])
-    ).toEqual(['onTime']);
-  }
-);
+describe.each([
+  ['local', '1', ['nyc:120S', 'nyc:122S', 'nyc:127S']],
+  ['express', '2', ['nyc:120S', 'nyc:127S']],
+])('the %s, between stations that both serve', (_, line, stops) => {
+  const verdictsWith = signal =>
+    verdicts(commute('nyc', stops, { signal, line }), ['nyc:127S']);
+
+  test('is on time with signal', async () => {
+    expect(await verdictsWith('good')).toEqual(['onTime']);
+  });
+
+  test('is never late without', async () => {
+    expect(await verdictsWith('none')).toEqual([
+      expect.stringMatching(/onTime|early/),
+    ]);
+  });
+});
+
+test.each([
+  ['a saved destination', 300, ['Davis', 'Kendall/MIT'], 2],
+  ['any other station', 1200, ['Davis'], 1],
+])('the trip home without leaving %s', async (_, stay, saved, alerts) => {
+  const ride = commute('boston', ['Davis', 'Kendall/MIT'])
+    .wait(stay)
+    .ride(['Kendall/MIT', 'Davis']);
+  expect(await verdicts(ride, saved)).toEqual(Array(alerts).fill('onTime'));
+});
+
+test('a phone that repeats a vague position all through the tunnel', async () => {
+  const outing = commute('nyc', ['Bedford Av', 'Montrose Av'], dark);
+  const tower = { ...outing.moments[100].position, accuracyM: 1400 };
+  outing.moments.slice(100).forEach(moment => (moment.injected = tower));
+  expect(await verdicts(outing, ['Montrose Av'])).toEqual(['onTime']);
+});
 
 test('a fix that jumps over the stop before still alerts', async () => {
   const ride = commute('nyc', ['Bedford Av', 'Morgan Av'], {

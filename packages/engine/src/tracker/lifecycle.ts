@@ -12,6 +12,7 @@ export function wake(goals: Goals, at: number): Trip {
   return {
     phase: 'checking',
     manual: false,
+    arrived: false,
     belief: { ...emptyBelief(), street: [0.6, 0.3, 0.1] },
     steppedAt: at,
     routes: chartRoutes(goals, []),
@@ -43,7 +44,14 @@ export function startRide(trip: Trip, at: number): Trip {
     trip.routes.goals,
     originId === null ? [] : [originId]
   );
-  return { ...trip, phase: 'riding', originId, routes, progressAt: at };
+  return {
+    ...trip,
+    phase: 'riding',
+    arrived: false,
+    originId,
+    routes,
+    progressAt: at,
+  };
 }
 
 /** Saved stations stop drawing the rider once the train has reached them. */
@@ -57,43 +65,50 @@ function noteVisit(trip: Trip): Trip {
   };
 }
 
-function restsAtDestination({ estimate, originId, routes }: Trip): boolean {
-  // A train held just beyond one saved station may still be going to another.
-  if (!estimate || estimate.next || estimate.stationId === originId)
-    return false;
-  return routes.goals.saved.some(
-    ({ stationId, role }) =>
-      stationId === estimate.stationId && role === 'destination'
+const isDestination = ({ routes }: Trip, id: string | undefined): boolean =>
+  routes.goals.saved.some(
+    ({ stationId, role }) => stationId === id && role === 'destination'
   );
-}
+
+const weightIn = ({ belief, estimate }: Trip): number =>
+  sum(belief.stations.get(estimate?.stationId ?? '') ?? []);
+
+/** Whatever comes next is a new ride, in which every station can alert again. */
+const endRide = (trip: Trip, at: number): Trip => ({
+  ...trip,
+  phase: 'watching',
+  manual: false,
+  routes: chartRoutes(trip.routes.goals, []),
+  activeAt: at,
+  originId: null,
+  alertedIds: [],
+});
 
 function followRide(trip: Trip, at: number): Trip | null {
-  const { belief, senses, routes } = trip;
+  const { belief, senses, estimate, originId, alertedIds } = trip;
   if (at - trip.progressAt > WATCH.noProgressMs) return null;
-  if (at - senses.movedAt > WATCH.restMs && restsAtDestination(trip))
+
+  const atOrigin = estimate?.stationId === originId;
+  const arrived = !atOrigin && isDestination(trip, estimate?.stationId);
+  // A train held just beyond one saved station may still be going to another.
+  if (arrived && !estimate?.next && at - senses.movedAt > WATCH.restMs)
     return null;
-  const neverLeft =
-    trip.alertedIds.length === 0 &&
-    sum(belief.stations.get(trip.originId ?? '') ?? []) >= WATCH.aboard;
-  if (neverLeft)
-    return {
-      ...trip,
-      phase: 'watching',
-      routes: chartRoutes(routes.goals, []),
-    };
+
+  if (weightIn(trip) >= WATCH.sure) {
+    const falseStart = atOrigin && alertedIds.length === 0;
+    const stayed =
+      at - trip.activeAt > (arrived ? WATCH.restMs : WATCH.errandMs);
+    if (falseStart || stayed)
+      return { ...endRide(trip, at), arrived, originId: estimate!.stationId };
+  }
   const onFoot = sum(belief.street) - belief.street[Street.driving];
   if (onFoot < WATCH.walkedAway) return noteVisit(trip);
-  // The rider has walked away. Another station may be near, so keep looking.
+  // Another station may be near, so the phone keeps looking for a while.
   return {
-    ...trip,
+    ...endRide(trip, at),
     phase: 'checking',
-    manual: false,
-    routes: chartRoutes(routes.goals, []),
     estimate: null,
     lastFix: null,
-    activeAt: at,
-    originId: null,
-    alertedIds: [],
   };
 }
 
@@ -103,9 +118,7 @@ function followWatch(trip: Trip, at: number): Trip | null {
   if (at - trip.activeAt > patience) return null;
 
   const waitingAt =
-    estimate && sum(belief.stations.get(estimate.stationId) ?? []) >= 0.5
-      ? estimate.stationId
-      : null;
+    estimate && weightIn(trip) >= 0.5 ? estimate.stationId : null;
   if (!manual) {
     const stillMs = at - senses.movedAt;
     if (
@@ -113,16 +126,23 @@ function followWatch(trip: Trip, at: number): Trip | null {
       stillMs > (phase === 'watching' ? WATCH.stillMs : WATCH.unmovedMs)
     )
       return null;
-    if (waitingAt === null && stillMs > WATCH.restMs) return null;
+    if ((waitingAt === null || trip.arrived) && stillMs > WATCH.restMs)
+      return null;
     const isClear = clearSince !== null && at - clearSince >= WATCH.goneMs;
     if (isClear && sum(belief.street) >= WATCH.offTrain) return null;
   }
   if (waitingAt === null) return trip;
-  const arrived =
+  const entered =
     lastFix?.stationId === waitingAt &&
     (phase === 'checking' || trip.originId !== waitingAt);
-  return arrived
-    ? { ...trip, phase: 'watching', originId: waitingAt, activeAt: at }
+  return entered
+    ? {
+        ...trip,
+        phase: 'watching',
+        arrived: false,
+        originId: waitingAt,
+        activeAt: at,
+      }
     : { ...trip, originId: waitingAt };
 }
 
@@ -131,7 +151,7 @@ export function follow(trip: Trip, at: number): Trip | null {
   const aboard = totalOf(trip.belief.trains);
   const active = aboard >= 0.5 ? { ...trip, activeAt: at } : trip;
   if (active.phase === 'riding') return followRide(active, at);
-  return aboard >= WATCH.aboard && mayHaveLeft(active, at)
+  return aboard >= WATCH.sure && mayHaveLeft(active, at)
     ? startRide(active, at)
     : followWatch(active, at);
 }

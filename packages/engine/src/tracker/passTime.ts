@@ -20,6 +20,9 @@ function step(trip: Trip, shake: number | null): Reviewed {
   const { routes } = trip;
   let { senses } = trip;
   const steppedAt = trip.steppedAt + STEP_MS;
+  // A phone that has lain still this long is going nowhere.
+  if (shake !== null && senses.hasMoved && !isMoving(senses, steppedAt))
+    return { trip: { ...trip, steppedAt }, due: [] };
   const belief = advance(trip.belief, routes, senses.shake !== null);
   if (shake !== null) {
     senses = { ...senses, levels: weighShake(belief, shake, senses.levels) };

@@ -3,7 +3,7 @@
 import type { Approach, RideState } from '../model';
 import { isMoving } from './senses';
 import type { Trip } from './state';
-import { ALERT, WATCH } from './thresholds';
+import { ALERT, CARD } from './thresholds';
 import type { DueAlert, Goals, RideReport } from './types';
 
 const IDLE: RideState = {
@@ -27,7 +27,7 @@ export const ASLEEP: RideReport = {
 const isEstimated = ({ lastFix, estimate, steppedAt }: Trip): boolean =>
   !lastFix ||
   lastFix.stationId !== estimate?.stationId ||
-  steppedAt - lastFix.at > WATCH.freshFixMs;
+  steppedAt - lastFix.at > CARD.freshFixMs;
 
 export const describeAlert = (trip: Trip, approach: Approach): DueAlert => ({
   ...approach,

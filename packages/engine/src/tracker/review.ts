@@ -35,7 +35,7 @@ export function review(before: Trip, at: number, run: Hop[] = []): Reviewed {
   const outlooks = lookAhead(belief, routes, stationId);
   const ripe = outlooks.filter(
     each =>
-      shouldAlert(each, routes.goals.leadStops) &&
+      shouldAlert(each, routes.goals.leadStops, before.senses.shake !== null) &&
       isOwed(before, each.stationId)
   );
   const underWay =

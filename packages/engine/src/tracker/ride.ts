@@ -105,6 +105,9 @@ function apply(trip: Trip, event: RideEvent): Reviewed {
   }
 }
 
+const reaim = (trip: Trip, goals: Goals, at: number): Reviewed =>
+  review({ ...trip, routes: chartRoutes(goals, trip.routes.visited) }, at);
+
 export function reduceRide(
   ride: Ride,
   event: RideEvent,
@@ -117,14 +120,16 @@ export function reduceRide(
   if (!isLive && (event.type === 'tick' || event.type === 'fix'))
     return { ride: NO_RIDE, due: [], ignored: true };
 
-  let trip = isLive ? ride : wake(goals, event.at);
-  if (trip.routes.goals !== goals)
-    trip = { ...trip, routes: chartRoutes(goals, trip.routes.visited) };
-  const caughtUp = catchUp(trip, event.at);
+  const trip = isLive ? ride : wake(goals, event.at);
+  const aimed =
+    trip.routes.goals === goals
+      ? { trip, due: [] }
+      : reaim(trip, goals, event.at);
+  const caughtUp = catchUp(aimed.trip, event.at);
   const applied = apply(caughtUp.trip, event);
   return {
     ride: follow(applied.trip, event.at),
-    due: [...caughtUp.due, ...applied.due],
+    due: [...aimed.due, ...caughtUp.due, ...applied.due],
     ignored: applied.trip === caughtUp.trip,
   };
 }

@@ -29,7 +29,7 @@ const bell = (offset: number, spread: number): number =>
 function learn({ log, steps }: Level, seen: number, share: number): Level {
   return {
     log: log + ((seen - log) * share) / (steps + share),
-    steps: Math.min(steps + share, 200),
+    steps: Math.min(steps + share, SHAKE.longestMemory),
   };
 }
 

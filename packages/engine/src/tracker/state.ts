@@ -42,6 +42,8 @@ export interface Trip {
   phase: 'checking' | 'watching' | 'riding';
   /** The rider asked for this watch, so it is not given up early. */
   manual: boolean;
+  /** The watch follows a ride to a saved destination, so it ends when the phone rests. */
+  arrived: boolean;
   belief: Belief;
   /** The time that the belief describes. */
   steppedAt: number;

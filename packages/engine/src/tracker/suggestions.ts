@@ -2,8 +2,8 @@
 // choose among places that already have weight, so this is how a ride that was
 // joined late, or lost, is picked up.
 
-import type { Hop } from '../network/tracks';
-import { quickestRun } from '../network/tracks';
+import type { Run } from '../network/tracks';
+import { runsBetween } from '../network/tracks';
 import { pullIn } from './advance';
 import type { Belief } from './belief';
 import {
@@ -17,35 +17,62 @@ import {
   sum,
   totalOf,
 } from './belief';
+import type { Routes } from './routes';
 import type { Trip } from './state';
 import { SUGGEST } from './thresholds';
 
 /** How a train could have come here from the last known station, in the time. */
-export function runTo(trip: Trip, stationId: string, at: number): Hop[] | null {
+export function runsTo(trip: Trip, stationId: string, at: number): Run[] {
   const { lastFix, originId, routes, senses } = trip;
   const fromId = lastFix?.stationId ?? originId;
-  if (fromId === null || fromId === stationId) return null;
+  if (fromId === null || fromId === stationId) return [];
   // A fence is reported late and a bare fix is believed, so neither bounds the time.
   const withinSec =
     lastFix && senses.shake !== null
       ? ((at - lastFix.at) / 1000) * SUGGEST.haste + SUGGEST.slackSec
       : Infinity;
   // Neighbouring fences overlap: one just entered is not where a ride began.
-  if (!lastFix && at - trip.activeAt < SUGGEST.sinceEntryMs) return null;
-  return quickestRun(routes.tracks, fromId, stationId, withinSec);
+  if (!lastFix && at - trip.activeAt < SUGGEST.sinceEntryMs) return [];
+  return runsBetween(routes.tracks, fromId, stationId, withinSec);
 }
+
+/** Shares a weight among the lines that make a trip, as a rider would have chosen. */
+function arriveBy(
+  belief: Belief,
+  runs: Run[],
+  weight: number,
+  routes: Routes
+): void {
+  const odds = runs.map(([first]) => {
+    const chosen = routes
+      .boarding(first.from.station.id)
+      .find(({ hop }) => hop === first);
+    return chosen?.chance ?? SUGGEST.oddTrain;
+  });
+  runs.forEach((run, i) =>
+    pullIn(belief, run[run.length - 1], (weight * odds[i]) / sum(odds), routes)
+  );
+}
+
+/** Of two stations side by side, riders enter the one whose trains go their way. */
+const appealOf = (routes: Routes, stationId: string): number =>
+  routes.boarding(stationId).some(({ hop }) => routes.prospects(hop).length > 0)
+    ? 1
+    : SUGGEST.needsChange;
 
 /** Gives a station that a fix fell in a little weight, in place. */
 export function suggestStation(
   belief: Belief,
   { lastFix, routes }: Trip,
   stationId: string,
-  run: Hop[] | null
+  runs: Run[]
 ): void {
   const { street } = belief;
   const inside = inStation(belief, stationId);
-  inside[InStation.walking] += street[Street.walking] * SUGGEST.enter;
-  inside[InStation.waiting] += street[Street.standing] * SUGGEST.enterStanding;
+  const appeal = appealOf(routes, stationId);
+  inside[InStation.walking] += street[Street.walking] * SUGGEST.enter * appeal;
+  inside[InStation.waiting] +=
+    street[Street.standing] * SUGGEST.enterStanding * appeal;
   if (lastFix?.stationId === stationId) return;
 
   // A car over a tunnel has shown itself by now, but one that has kept to a
@@ -53,8 +80,7 @@ export function suggestStation(
   const { platforms } = routes.goals.map.stations.get(stationId)!;
   const overTunnel = platforms.some(({ underground }) => underground);
   const noCar = overTunnel ? 1 - street[Street.driving] * SUGGEST.carSure : 1;
-  if (run)
-    pullIn(belief, run[run.length - 1], SUGGEST.reachable * noCar, routes);
+  arriveBy(belief, runs, SUGGEST.reachable * noCar, routes);
   const anyWay = lastFix ? SUGGEST.unreachable : SUGGEST.firstSeen;
   putOnTrains(belief, routes.boarding(stationId), 0, anyWay * noCar);
 }
@@ -63,11 +89,11 @@ export function suggestStation(
 export function believeStation(
   trip: Trip,
   stationIds: string[],
-  runs: (Hop[] | null)[]
+  runsByStation: Run[][]
 ): Belief {
   const { belief: before, lastFix, routes } = trip;
   const belief = emptyBelief();
-  const run = runs.find(Boolean);
+  const runs = runsByStation.find(each => each.length > 0);
   if (lastFix && stationIds.includes(lastFix.stationId)) {
     before.trains.forEach((weights, hop) => {
       if (hop.from.station.id === lastFix.stationId)
@@ -75,7 +101,7 @@ export function believeStation(
     });
     if (belief.trains.size === 0)
       inStation(belief, lastFix.stationId)[InStation.waiting] = 1;
-  } else if (run) pullIn(belief, run[run.length - 1], 1, routes);
+  } else if (runs) arriveBy(belief, runs, 1, routes);
   else inStation(belief, stationIds[0])[InStation.waiting] = 1;
   return normalise(belief);
 }
@@ -94,7 +120,10 @@ export function suggestCrossing(
     sum(belief.street) -
     belief.street[Street.driving] +
     totalOf(belief.stations);
-  const weight = onFoot * (entered ? SUGGEST.entered : SUGGEST.left);
+  const weight =
+    onFoot *
+    appealOf(routes, stationId) *
+    (entered ? SUGGEST.entered : SUGGEST.left);
   const inside = inStation(belief, stationId);
   inside[InStation.walking] += weight;
   inside[InStation.waiting] += weight * SUGGEST.waitingAlready;

@@ -2,7 +2,7 @@
 // notes the station it confirms.
 
 import type { NearbyStop } from '../network/networkMap';
-import type { Hop } from '../network/tracks';
+import type { Run } from '../network/tracks';
 import type { Belief } from './belief';
 import {
   copyOf,
@@ -20,14 +20,14 @@ import type { Reach } from './reach';
 import { reachOf } from './reach';
 import { noteCoverage } from './silenceEvidence';
 import type { Trip } from './state';
-import { believeStation, runTo, suggestStation } from './suggestions';
+import { believeStation, runsTo, suggestStation } from './suggestions';
 import { FIX, SHAKE, WATCH } from './thresholds';
 import type { Sighting } from './types';
 
 export interface Taken {
   trip: Trip;
   /** The hops from the last confirmed station, when this fix confirms a new one. */
-  run: Hop[] | null;
+  run: Run | null;
 }
 
 function receptionOf(
@@ -57,7 +57,7 @@ function weigh(
   trip: Trip,
   fix: Sighting,
   stationIds: string[],
-  runs: (Hop[] | null)[],
+  runs: Run[][],
   reach: Reach,
   at: number
 ): Trip {
@@ -75,12 +75,21 @@ function weigh(
 
   // A misplaced Wi-Fi hotspot gives the same wrong fix for a minute. That is
   // one piece of evidence, not several.
+  const expected = weightByStation(trip.belief);
+  const unexpected = stationIds.every(
+    id => (expected.get(id) ?? 0) < FIX.unexpected
+  );
   const doubtful =
     fix.accuracyM > FIX.wifiM &&
-    !runs.some(Boolean) &&
+    unexpected &&
     onRailway(trip.belief) > 0.5 &&
     onRailway(belief) < FIX.doubt;
-  if (doubtful && at - doubtedAt < FIX.echoMs) return trip;
+  const again =
+    doubtful ||
+    (fix.accuracyM > FIX.wifiM &&
+      stationIds[0] === trip.heard.stationId &&
+      trip.heard.at === doubtedAt);
+  if (again && at - doubtedAt < FIX.echoMs) return trip;
   return {
     ...trip,
     belief: normalise(belief),
@@ -133,7 +142,7 @@ export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
     ({ station, distanceM }) => distanceM <= station.radiusM
   );
   const stationIds = [...new Set(within.map(({ station }) => station.id))];
-  const runs = stationIds.map(id => runTo(before, id, at));
+  const runs = stationIds.map(id => runsTo(before, id, at));
   const atStation = stationIds.length > 0;
   const weighed =
     shake === null && atStation
@@ -171,7 +180,7 @@ export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   if (agreed < 0) return { trip, run: null };
   const lastFix = { stationId: stationIds[agreed], at };
   const isNew = lastFix.stationId !== before.lastFix?.stationId;
-  const run = runs[agreed];
+  const run = runs[agreed][0] ?? null;
   const coverage = run ? noteCoverage(trip.coverage, run) : trip.coverage;
   const progressAt = isNew ? at : trip.progressAt;
   return { trip: { ...trip, lastFix, coverage, progressAt }, run };

@@ -101,7 +101,9 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(phone.watcher.isAwake()).toBe(false);
     expect(phone.senses).toMatchObject({ sensing: false, locating: false });
     expect(phone.centre.showing.size).toBe(0);
-    expect([...phone.stored.values()].join()).not.toMatch(/42\.\d|71\.\d/);
+    expect([...phone.stored.values()].join()).not.toMatch(
+      /(42|71)\.\d{4}|"l(at|on)"/
+    );
   });
 
   test('a process killed mid-ride is woken by a later fence and still alerts', async () => {

@@ -27,12 +27,12 @@ test('an ignored alert pulses every 5 s and expires at 10 minutes', async () => 
   await phone.advance(60);
   expect(seen().pulses).toBe(13);
 
-  // The ride ends meanwhile, and the alert outlives it.
   phone.setMotion('still');
   await phone.advance(535);
   expect(state().alerts[0].state).toBe('active');
-  await phone.advance(3600);
+  await phone.advance(5);
   expect(state().alerts[0].state).toBe('expired');
+  await phone.advance(90 * 60);
   expect(seen()).toMatchObject({ ...QUIET, pulses: 120 });
   expect(alerted()).toHaveLength(1);
 });
