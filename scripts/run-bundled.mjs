@@ -5,6 +5,11 @@ import { createRequire } from 'node:module';
 import { compileFunction } from 'node:vm';
 import { buildSync } from 'esbuild';
 
+// A reader that has seen enough, such as head, is not a fault.
+process.stdout.on('error', error =>
+  process.exit(error.code === 'EPIPE' ? undefined : 1)
+);
+
 const [entry] = process.argv.splice(2, 1);
 const { outputFiles } = buildSync({
   entryPoints: [entry],

@@ -8,7 +8,7 @@ export { distanceM } from './network/distance';
 export { mapNetwork } from './network/networkMap';
 export type { NetworkMap, Stop } from './network/networkMap';
 export { createAlarm } from './alarm/createAlarm';
-export { describeCard } from './alerts/wording';
+export { describeCard, minutesTo } from './alerts/wording';
 export { labelLength, MAX_LABEL_LENGTH, MAX_SAVED } from './saved/choices';
 export { planFences } from './fences/plan';
 export { searchStations } from './search/searchStations';

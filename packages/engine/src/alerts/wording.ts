@@ -1,7 +1,7 @@
 // The words of alerts and of the ride card, the same in the app and on the lock
 // screen.
 
-import type { RideCard, SavedStation } from '../model';
+import type { Approach, RideCard, SavedStation } from '../model';
 import type { NetworkMap } from '../network/networkMap';
 import type { AlertNotice, Notice } from '../ports';
 import { spokenName } from '../speech/spokenName';
@@ -83,12 +83,15 @@ export function describeTest(name = 'Your station'): Wording {
   };
 }
 
+/** Never zero: the train has not arrived until the card says so. */
+export const minutesTo = ({ secondsAway }: Approach): number =>
+  Math.max(1, Math.round(secondsAway / 60));
+
 export function describeCard(card: RideCard, map: NetworkMap): Notice {
   const { next } = card;
-  const minutes = next && Math.max(1, Math.round(next.secondsAway / 60));
   return {
     title: next
-      ? `${nameOf(next.stationId, map)} in ${minutes} min`
+      ? `${nameOf(next.stationId, map)} in ${minutesTo(next)} min`
       : 'Watching for your stops',
     body: line(
       `At ${nameOf(card.stationId, map)}`,

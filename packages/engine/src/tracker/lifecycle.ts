@@ -107,6 +107,7 @@ function followRide(trip: Trip, at: number): Trip | null {
   return {
     ...endRide(trip, at),
     phase: 'checking',
+    arrived: true,
     estimate: null,
     lastFix: null,
   };

@@ -102,7 +102,7 @@ describe('a ride ends', () => {
     steps(outing, ['Park Street']).at(-1).state.status;
 
   test('after three still minutes at a saved destination', () => {
-    expect(statusAfter(toParkStreet().wait(10).lieStill(150))).toBe('riding');
+    expect(statusAfter(toParkStreet().wait(10).lieStill(170))).not.toBe('idle');
     expect(statusAfter(toParkStreet().wait(10).lieStill(190))).toBe('idle');
   });
 

@@ -42,7 +42,7 @@ export interface Trip {
   phase: 'checking' | 'watching' | 'riding';
   /** The rider asked for this watch, so it is not given up early. */
   manual: boolean;
-  /** The watch follows a ride to a saved destination, so it ends when the phone rests. */
+  /** The rider has just finished a journey, so the watch that follows is brief. */
   arrived: boolean;
   belief: Belief;
   /** The time that the belief describes. */

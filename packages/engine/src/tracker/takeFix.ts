@@ -104,9 +104,10 @@ function clearSince(
   at: number
 ): number | null {
   if (fix.accuracyM > FIX.sharpM) return trip.clearSince;
+  const clearM = trip.arrived ? WATCH.clearAfterRideM : WATCH.clearM;
   // A vehicle may be a train between stations, so it is followed further.
   const isClear =
-    near.length === 0 &&
+    near.every(({ distanceM }) => distanceM > clearM) &&
     (trip.belief.street[Street.driving] < WATCH.maybeDriving ||
       trip.routes.goals.map.stopsNear(fix, WATCH.clearDrivingM).length === 0);
   return isClear ? (trip.clearSince ?? at) : null;

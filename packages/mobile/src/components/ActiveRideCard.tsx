@@ -1,6 +1,7 @@
 // The ride in progress: minutes to the next saved station, over a strip from
 // where the train is to there.
 
+import { minutesTo } from '@stop-alarm/engine';
 import { describeCard } from '@stop-alarm/engine';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -33,9 +34,7 @@ export default function ActiveRideCard(): ReactElement | null {
     >
       {next && (
         <View style={LAYOUT.spread}>
-          <AppText variant="display">
-            {Math.max(1, Math.round(next.secondsAway / 60))} min
-          </AppText>
+          <AppText variant="display">{minutesTo(next)} min</AppText>
           <AppText variant="label" tone="muted">
             {next.stopsAway > 0
               ? `${count(next.stopsAway, 'stop')} to go`

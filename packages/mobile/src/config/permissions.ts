@@ -81,7 +81,7 @@ export const COSTS: Record<Obstacle, { cause: string; cost: string }> = {
   },
   motion: {
     cause: 'Motion is not allowed',
-    cost: 'A ride may be noticed later, and alerts may be less exact.',
+    cost: 'A ride may be noticed later.',
   },
   batteryLimits: {
     cause: 'Battery use is limited',

@@ -6,11 +6,6 @@ import { replayRide } from '../replay/replayRide';
 import { parseRide } from '../replay/rideInput';
 
 async function main(): Promise<void> {
-  // A reader that has seen enough, such as head, is not a fault.
-  process.stdout.on('error', (error: NodeJS.ErrnoException) =>
-    process.exit(error.code === 'EPIPE' ? undefined : 1)
-  );
-
   let number = 0;
   const lines = createInterface({ input: process.stdin, crlfDelay: Infinity });
   for await (const line of lines) {

@@ -54,7 +54,9 @@ export const WATCH = {
   /** The phone sleeps once it is surely on the street, beyond the fences, for a while. */
   offTrain: 0.97,
   clearM: 300,
-  goneMs: 30_000,
+  goneMs: 15_000,
+  /** Someone who has just got off is walking away, not coming to catch a train. */
+  clearAfterRideM: 180,
   /** A vehicle may be a train in mid-hop, so it must be much further off. */
   maybeDriving: 0.3,
   clearDrivingM: 2500,
