@@ -23,15 +23,6 @@ export interface Session {
   refresh(): void;
 }
 
-/** The tracker looks ahead again only at its next step, but edits show at once. */
-function withoutRemoved(report: RideReport, { saved }: Goals): RideReport {
-  const { card } = report;
-  const nextId = card?.next?.stationId;
-  return card && nextId && !saved.some(each => each.stationId === nextId)
-    ? { ...report, card: { ...card, next: null } }
-    : report;
-}
-
 /** Something to switch on and off. A call that throws is made again next time. */
 function createSwitch(on: () => void, off: () => void): (to: boolean) => void {
   let isOn = false;
