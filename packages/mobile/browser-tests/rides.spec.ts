@@ -60,6 +60,22 @@ test('the suggested ride ends at the saved station, and can be played again', as
   await expect(rider.alert).toContainText('Next stop: Harvard');
 });
 
+test('a double tap on Got it leaves the alarm on', async ({ rider, page }) => {
+  await rider.start('Harvard');
+  const row = await rider.alarmSwitch.boundingBox();
+  await rider.set('Speed', '120×');
+  await rider.press('Switch on and play');
+  const gotIt = await rider.button('Got it').boundingBox();
+  // The switch comes back to this spot once the banner has gone.
+  const y = gotIt.y + 4;
+  expect(y).toBeGreaterThan(row.y);
+  expect(y).toBeLessThan(row.y + row.height);
+
+  await page.mouse.dblclick(gotIt.x + gotIt.width / 2, y);
+  await rider.finish();
+  await expect(rider.alarmSwitch).toBeChecked();
+});
+
 test('lead 2 alerts two stops before', async ({ rider }) => {
   await rider.start('Park Street');
   await rider.switchOn();

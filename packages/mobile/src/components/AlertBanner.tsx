@@ -36,6 +36,7 @@ export default function AlertBanner({ alert, compact }: Props): ReactElement {
         </AppText>
       </View>
       <Tappable
+        vanishes
         onPress={() => alarm.gotIt(alert.stationId)}
         style={[
           styles.gotIt,
