@@ -26,7 +26,11 @@ test('a transfer says so, above any screen, and is announced once', async () => 
   await wait(phone, hopSec(second, third) + 30);
 
   const title = `Next stop: ${third.name} · Transfer`;
-  expect(screen.getByText(title)).toBeVisible();
+  expect(
+    screen.getByText(`Next stop:\n${third.name}\nTransfer`, {
+      normalizer: text => text,
+    })
+  ).toBeVisible();
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     [expect.stringContaining(title)],
   ]);
@@ -50,7 +54,7 @@ test('two alerts both show, each with its own Got it', async () => {
   expect(gotIts).toHaveLength(2);
 
   await press(gotIts[0]);
-  expect(screen.getByText(/Next stop/)).toHaveTextContent(
+  expect(screen.getByText(/Next stop: ./)).toHaveTextContent(
     `Next stop: ${fourth.name}`
   );
 });

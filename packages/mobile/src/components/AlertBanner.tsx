@@ -8,7 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAlarm } from '../context/AlarmContext';
 import { usePalette } from '../context/PaletteContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { LAYOUT, RADIUS, SIZE, SPACE } from '../theme';
+import { LARGE_TYPE_MAX_SCALE, LAYOUT, RADIUS, SIZE, SPACE } from '../theme';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
@@ -16,6 +16,24 @@ interface Props {
   alert: WordedAlert;
   /** Smaller, so that two alerts fit a small phone. */
   compact: boolean;
+}
+
+/** The title with the station on its own line, so that its name is read whole. */
+function Title({ alert, compact }: Props): ReactElement {
+  const [opening, station, transfer] = alert.title.split(/: | · /);
+  const lesser = (text: string): ReactElement => (
+    <AppText variant="heading" tone="onBrand">
+      {text}
+    </AppText>
+  );
+  return (
+    <AppText variant={compact ? 'title' : 'display'} tone="onBrand">
+      {lesser(`${opening}:`)}
+      {`\n${station}`}
+      {transfer && '\n'}
+      {transfer && lesser(transfer)}
+    </AppText>
+  );
 }
 
 export default function AlertBanner({ alert, compact }: Props): ReactElement {
@@ -28,10 +46,13 @@ export default function AlertBanner({ alert, compact }: Props): ReactElement {
   return (
     <View role="alert" style={LAYOUT.stack}>
       <View style={LAYOUT.tightStack}>
-        <AppText variant={compact ? 'title' : 'display'} tone="onBrand">
-          {alert.title}
-        </AppText>
-        <AppText variant={compact ? 'detail' : 'label'} tone="onBrand">
+        <Title alert={alert} compact={compact} />
+        <AppText
+          variant={compact ? 'detail' : 'label'}
+          tone="onBrand"
+          // Any larger, and it would push Got it off a small phone.
+          maxFontSizeMultiplier={LARGE_TYPE_MAX_SCALE}
+        >
           {alert.body}
         </AppText>
       </View>
