@@ -10,6 +10,7 @@ import { LAYOUT, RADIUS, SIZE, SPACE } from '../theme';
 import type { Tone } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
+import Note from './Note';
 import SwitchRow from './SwitchRow';
 
 const STATUSES: Record<RideState['status'], { name: string; dot: Tone }> = {
@@ -33,13 +34,15 @@ export default function AlarmCard({ onSwitch }: Props): ReactElement {
   const unhindered = useAlarmState(state => state.obstacles.length === 0);
   const { name, dot } = STATUSES[status];
   const armed = on && status === 'idle';
+  // A warning below may say that rides do not start by themselves.
+  const whenOn = unhindered ? 'On for every ride' : 'On';
 
   return (
     <View style={[card, LAYOUT.stack, styles.card]}>
       <SwitchRow
         title="Alarm"
         variant="title"
-        detail={on ? 'On for every ride' : 'Off'}
+        detail={on ? whenOn : 'Off'}
         on={on}
         disabled={empty}
         onChange={onSwitch}
@@ -51,6 +54,9 @@ export default function AlarmCard({ onSwitch }: Props): ReactElement {
           {name}
         </AppText>
       </View>
+      {!on && !empty && (
+        <Note kind="info" text="No alerts until you switch the alarm on." />
+      )}
       {armed && unhindered && (
         <AppText variant="detail" tone="muted">
           Starts by itself when you walk into a station.

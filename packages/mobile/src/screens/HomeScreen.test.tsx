@@ -85,6 +85,19 @@ test('a switch that cannot be saved stays off and says so', async () => {
   expect(alarmSwitch()).not.toBeChecked();
 });
 
+test('Home promises only the alerts that will come', async () => {
+  const { phone } = await launchWith([far]);
+  expect(screen.getByText(/^No alerts until/)).toBeVisible();
+
+  phone.setPermission('location', 'refuse');
+  await switchOnAndAnswer();
+  expect(screen.queryByText(/^No alerts until|every ride/)).toBeNull();
+
+  phone.setPermission('location', 'grant');
+  await comeToFront();
+  expect(screen.getByText('On for every ride')).toBeVisible();
+});
+
 test('Start ride now starts a watch', async () => {
   await launchWith([far], { on: true });
   await tap('Start ride now');

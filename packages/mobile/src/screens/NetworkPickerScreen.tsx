@@ -25,6 +25,7 @@ export default function NetworkPickerScreen({
   const { problem, save } = useSave();
   const currentId = useAlarmState(state => state.settings.networkId);
   const savedCount = useAlarmState(state => state.saved.length);
+  const on = useAlarmState(state => state.settings.alarmEnabled);
   const changing = route.params?.changing;
 
   // Storage that could not be read at launch may give its stations back later.
@@ -50,7 +51,7 @@ export default function NetworkPickerScreen({
       confirm(
         {
           title: `Change to ${name}?`,
-          message: `This clears your ${count(savedCount, 'saved station')}.`,
+          message: `This clears your ${count(savedCount, 'saved station')}${on ? ' and switches the alarm off' : ''}.`,
           confirmLabel: 'Change network',
         },
         () => choose(id)

@@ -53,6 +53,14 @@ test('a change of network clears the stations only after a confirmation', async 
   });
 });
 
+test('a change of network warns that the alarm will be off', async () => {
+  await launchWith([L_STOPS[0]], { on: true });
+  await tap('Settings');
+  await tap(/^Network/);
+  await tap(/Chicago/);
+  expect(screen.getByText(/switches the alarm off/)).toBeVisible();
+});
+
 test('choosing the current network again loses nothing', async () => {
   const { alarm } = await openSettings();
   await tap(/^Network/);

@@ -98,6 +98,7 @@ test('deleting asks first, and deleting the last station stops the alarm', async
   const { alarm, phone } = await launchWith([home], { on: true });
   await tap(named(home));
   await tap('Delete');
+  expect(screen.getByText(/the alarm switches off/)).toBeVisible();
   await tap('Cancel');
   expect(alarm.getState().saved).toHaveLength(1);
 

@@ -72,10 +72,14 @@ export default function StationDetailScreen({
   }
 
   function handleDelete(id: string): void {
+    const { saved, settings } = alarm.getState();
+    const stopsAlarm = settings.alarmEnabled && saved.length === 1;
     confirm(
       {
         title: `Delete ${station?.name ?? 'this station'}?`,
-        message: 'You will get no more alerts for it.',
+        message: stopsAlarm
+          ? 'It is your only station, so the alarm switches off.'
+          : 'You will get no more alerts for it.',
         confirmLabel: 'Delete station',
       },
       () => save(() => alarm.removeStation(id), finish)
