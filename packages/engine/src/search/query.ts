@@ -12,6 +12,7 @@ const MAX_CUTS = 4;
 
 /** How well a typed word fits a station's. */
 export const EXACT = 1;
+const GUESSED = 0.7;
 const BEGUN = 0.6;
 const SLIPPED = 0.5;
 const BEGUN_WITH_SLIP = 0.3;
@@ -43,11 +44,19 @@ function slipFit(word: string, swaps: string[], spelling: string): number {
       return SLIPPED;
     if (slips <= allowed) return BEGUN_WITH_SLIP;
   }
-  if (longerBy <= 0 || word.length === LETTERS_FOR_SLIP) return 0;
+  if (longerBy <= 0 || word.length <= LETTERS_FOR_SLIP) return 0;
   const start = spelling.slice(0, word.length);
   return distance(word, start) === 1 || swaps.includes(start)
     ? BEGUN_WITH_SLIP
     : 0;
+}
+
+/** What a word that no station has may stand for: "42th" for 42, "qns" for Queens. */
+function guessAt(word: string): RegExp | null {
+  const digits = /^(\d+)[a-z]{1,2}$/.exec(word)?.[1];
+  if (digits) return new RegExp(`^${digits}$`);
+  const clipped = /^[b-df-hj-np-tv-z]{3,5}$/.test(word);
+  return clipped ? new RegExp(`^${[...word].join('.*')}$`) : null;
 }
 
 function fitsOf(
@@ -58,8 +67,12 @@ function fitsOf(
   const fits = new Float32Array(index.wordCount);
   const number = isNumber(word);
   // A finished "14" does not mean 145, and no number is a slip for another.
-  const mayBegin = last || !number;
-  const maySlip = !number && word.length >= LETTERS_FOR_SLIP;
+  const mayBegin = last || /\D/.test(word);
+  const unknown = !begins(word, index);
+  // The "jya" of "jya st" is short, but finished and no station's.
+  const shortest = LETTERS_FOR_SLIP - Number(unknown && !last);
+  const maySlip = !number && word.length >= shortest;
+  const guess = unknown ? guessAt(word) : null;
   const swaps = swapsOf(word);
   // One slip leaves one of the first two letters among the first two.
   for (const letter of word.slice(0, maySlip ? 2 : 1))
@@ -67,6 +80,7 @@ function fitsOf(
       let fit = 0;
       if (spelling === word) fit = EXACT;
       else if (spelling.startsWith(word)) fit = mayBegin ? BEGUN : 0;
+      else if (guess?.test(spelling)) fit = GUESSED;
       else if (maySlip) fit = slipFit(word, swaps, spelling);
       if (fit === 0) continue;
       for (const id of index.spellings.get(spelling) ?? [])
@@ -91,7 +105,10 @@ function joined(words: string[], index: StationIndex): string[] {
     const run = words.slice(0, count).join('');
     const atEnd = count === words.length;
     const twoNumbers = isNumber(words[0]) && isNumber(words[1]);
-    if (!twoNumbers && (atEnd ? begins(run, index) : index.spellings.has(run)))
+    // The "r" of "77 st r" is a line, and not the end of "str".
+    const withLine = words[count - 1].length === 1 && isOptional(run);
+    if (twoNumbers || withLine) continue;
+    if (atEnd ? begins(run, index) : index.spellings.has(run))
       return [run, ...joined(words.slice(count), index)];
   }
   return words.length > 1

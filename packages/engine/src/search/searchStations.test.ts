@@ -3,6 +3,7 @@
 import { shelf } from '@stop-alarm/timetables';
 import { mapNetwork } from '../network/networkMap';
 import { spokenName } from '../speech/spokenName';
+import { LOCAL_NAMES } from './localNames';
 import { searchStations } from './searchStations';
 import { QUERIES } from './testing/queries';
 
@@ -38,6 +39,15 @@ describe.each(Object.entries(maps))('%s', (networkId, map) => {
     expect(lost.map(station => station.name)).toEqual([]);
   });
 
+  test('every local name belongs to a station or line of the pack', () => {
+    const { stations, streets = {}, lines = {} } = LOCAL_NAMES[networkId];
+    const ids = [...Object.keys(stations), ...Object.values(streets).flat()];
+    expect(ids.filter(id => !map.stations.has(id))).toEqual([]);
+    expect(map.pack.lines.map(line => line.badge)).toEqual(
+      expect.arrayContaining(Object.keys(lines))
+    );
+  });
+
   test('a blank query lists every station', () => {
     expect(new Set(searchStations(map, ' \n'))).toEqual(
       new Set(map.pack.stations)
@@ -62,6 +72,24 @@ test.each([
   expect(typing.filter(text => !names(network, text).includes(name))).toEqual(
     []
   );
+});
+
+test.each([
+  ['nyc', '77 st r', '77 St', 'R'],
+  ['nyc', '86th & broadway', '86 St', '1'],
+  ['nyc', '72nd and central park west', '72 St', 'C'],
+  ['nyc', '72nd and 2nd ave', '72 St', 'Q'],
+  ['nyc', '125th and lenox', '125 St', '2'],
+  ['chicago', 'brn kedzie', 'Kedzie', 'Brown'],
+  ['boston', 'green line park', 'Park Street', 'B'],
+  ['la', 'purple line western', 'Wilshire / Western', 'D'],
+  ['philadelphia', '40th el', '40th St', 'L'],
+  ['philadelphia', 'spring garden bsl', 'Broad-Spring Garden', 'B1'],
+])('in %s, "%s" puts %s on the %s first', (network, query, name, badge) => {
+  const map = maps[network];
+  const [first] = searchStations(map, query);
+  expect(first.name).toBe(name);
+  expect(first.lines.map(id => map.lines.get(id).badge)).toContain(badge);
 });
 
 test('a station is not listed for being next to the one asked for', () => {

@@ -8,7 +8,13 @@ import { indexOf } from './stationIndex';
 import type { Entry } from './stationIndex';
 
 /** What a word is worth outside the name being compared, where it is worth 1. */
-const WORTH = { badge: 0.9, otherName: 0.8, initials: 0.7, extra: 0.45 };
+const WORTH = {
+  badge: 0.9,
+  otherName: 0.8,
+  bearing: 0.8,
+  initials: 0.7,
+  extra: 0.45,
+};
 
 /** Small enough to order only stations whose words fit about equally. */
 const BONUS = {
@@ -66,9 +72,14 @@ function scoreName(
       if (inName === EXACT) unused[at] = -1;
       if (at === used++) inOrder++;
     }
-    const fit = Math.max(own, WORTH.extra * bestFit(term, entry.extras));
+    const fit = Math.max(
+      own,
+      WORTH.bearing * bestFit(term, entry.bearings),
+      WORTH.extra * bestFit(term, entry.extras)
+    );
     total += fit;
-    if (term.optional) continue;
+    // "Park" says little, except of a station whose name it opens.
+    if (term.optional && term.fits[name[0]] !== EXACT) continue;
     if (fit === 0) missing++;
     telling = Math.max(telling, own);
   }

@@ -5,16 +5,19 @@ import { append } from '../append';
 import type { NetworkMap } from '../network/networkMap';
 import type { Station } from '../network/pack';
 import { spellOut } from '../speech/spellOut';
+import { LOCAL_NAMES } from './localNames';
 import { isNumber, spellingsOf, wordsOf } from './words';
 
 export interface Entry {
   station: Station;
-  /** The words of each of its names, the shown one first. */
+  /** The words of each of its names and nicknames, the shown one first. */
   names: number[][];
   /** Its lines' badges. */
   badges: number[];
   initials: number[];
-  /** Its lines' names and its hint, which narrow a search but start none. */
+  /** Its cross street and its lines' nicknames, which narrow a search but start none. */
+  bearings: number[];
+  /** Its lines' names and its hint, which narrow one less surely. */
   extras: number[];
   /** All of the above, to rule a station out quickly. */
   words: number[];
@@ -67,16 +70,27 @@ function buildIndex(map: NetworkMap): StationIndex {
   });
   const badgeOf = remembered(badge => idOf(wordsOf(badge).join('')));
 
+  const local = LOCAL_NAMES[map.pack.network.id];
+  const streets = Object.entries(local?.streets ?? {});
+
   const entries = map.pack.stations
     .map(station => ({ station, key: sortKey(station) }))
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({ station }) => {
-      const names = [station.name, ...(station.otherNames ?? [])].map(read);
+      const names = [
+        station.name,
+        ...(station.otherNames ?? []),
+        ...(local?.stations[station.id] ?? []),
+      ].map(read);
       const lines = station.lines.flatMap(id => map.lines.get(id) ?? []);
       const parts = {
         names: names.map(name => name.words),
         badges: lines.map(line => badgeOf(line.badge)),
         initials: names.flatMap(name => name.initials),
+        bearings: [
+          streets.find(([, ids]) => ids.includes(station.id))?.[0],
+          ...lines.map(line => local?.lines?.[line.badge]),
+        ].flatMap(text => (text ? read(text).words : [])),
         extras: [
           ...lines.flatMap(line => read(line.name).words),
           ...read(station.hint ?? '').words,

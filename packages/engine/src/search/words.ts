@@ -54,10 +54,7 @@ export const isOptional = (word: string, next = ''): boolean =>
 /** Everyday ways of speaking that neither a prefix nor initials would find. */
 const SAYINGS: Record<string, string> = {
   'a hundred': 'one hundred',
-  dtx: 'downtown crossing',
-  gct: 'grand central',
   'los angeles': 'la',
-  noho: 'north hollywood',
   'one oh': 'one hundred',
   sf: 'san francisco',
   sfo: 'san francisco international airport',
