@@ -1,22 +1,32 @@
 // What tells a station from its namesakes: its lines, as tags in their colours,
-// then its hint. The tags are square because agencies' bullets are their marks.
+// then its hint and other names. The tags are square because agencies' bullets
+// are their marks.
 
 import type { NetworkMap, Station } from '@stop-alarm/engine';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { badgeColours } from '../helpers/contrast';
-import { badgesOf } from '../helpers/stationText';
-import { RADIUS, SIZE, SPACE, TYPE } from '../theme';
+import { badgesOf, includedNames } from '../helpers/stationText';
+import { LAYOUT, RADIUS, SIZE, SPACE, TYPE } from '../theme';
 import AppText from './AppText';
 
 interface Props {
   station: Station;
   map: NetworkMap;
+  /** Without the other names, which matter only while choosing. */
+  brief?: boolean;
 }
 
-export default function LineBadges({ station, map }: Props): ReactElement {
+export default function LineBadges({
+  station,
+  map,
+  brief,
+}: Props): ReactElement {
+  const notes = [station.hint, !brief && includedNames(station)].filter(
+    Boolean
+  );
   return (
-    <View style={[styles.wrap, styles.marks]}>
+    <View style={LAYOUT.tightStack}>
       <View style={styles.wrap}>
         {badgesOf(station, map).map(({ id, badge, color }) => {
           const { ground, ink } = badgeColours(color);
@@ -27,9 +37,9 @@ export default function LineBadges({ station, map }: Props): ReactElement {
           );
         })}
       </View>
-      {station.hint && (
+      {notes.length > 0 && (
         <AppText variant="detail" tone="muted">
-          {station.hint}
+          {notes.join('\n')}
         </AppText>
       )}
     </View>
@@ -38,13 +48,10 @@ export default function LineBadges({ station, map }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   wrap: {
-    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     gap: SPACE.xs,
   },
-  marks: { columnGap: SPACE.sm },
   badge: {
     minWidth: SIZE.badge,
     minHeight: SIZE.badge,

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NOT_SERVED, ROLE_NAMES } from '../config/wording';
 import { useNetworkMap } from '../context/AlarmContext';
-import { phrase, readStation } from '../helpers/stationText';
+import { marksOf, phrase, readStation } from '../helpers/stationText';
 import { useSurfaces } from '../hooks/useSurfaces';
 import { LAYOUT } from '../theme';
 import AppText from './AppText';
@@ -21,15 +21,15 @@ interface Props {
 }
 
 export default function SavedStationCard({
-  saved: { stationId, label, role },
+  saved,
   onPress,
 }: Props): ReactElement {
+  const { stationId, label, role } = saved;
   const map = useNetworkMap();
   const { card } = useSurfaces();
   const station = map.stations.get(stationId);
-  const transfer = role === 'transfer';
-  const overline = [label, transfer && ROLE_NAMES.transfer].filter(Boolean);
-  const icon = transfer ? 'transfer' : 'pin';
+  const overline = marksOf(saved);
+  const icon = role === 'transfer' ? 'transfer' : 'pin';
 
   return (
     <Tappable
@@ -44,9 +44,9 @@ export default function SavedStationCard({
       <IconTile name={station ? icon : 'warning'} />
       <View style={[LAYOUT.fill, LAYOUT.tightStack]}>
         <View>
-          {overline.length > 0 && (
+          {overline && (
             <AppText variant="detail" tone="muted">
-              {overline.join(' · ')}
+              {overline}
             </AppText>
           )}
           <AppText variant="strong" tone={station ? 'ink' : 'danger'}>
@@ -54,7 +54,7 @@ export default function SavedStationCard({
           </AppText>
         </View>
         {station ? (
-          <LineBadges station={station} map={map} />
+          <LineBadges station={station} map={map} brief />
         ) : (
           <AppText variant="detail" tone="muted">
             {NOT_SERVED.detail}

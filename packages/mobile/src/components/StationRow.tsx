@@ -1,5 +1,4 @@
-// One station in the picker: its name, its lines, and a hint where another
-// station has the same name.
+// One station in the picker: its name, and whatever tells it from others.
 
 import type { NetworkMap, Station } from '@stop-alarm/engine';
 import { memo } from 'react';

@@ -109,11 +109,6 @@ export default function StationDetailScreen({
         ) : (
           <AppText tone="muted">{NOT_SERVED.detail}</AppText>
         )}
-        {station?.otherNames && (
-          <AppText variant="detail" tone="muted">
-            Includes {station.otherNames.join(', ')}
-          </AppText>
-        )}
       </View>
       {station && (
         <>

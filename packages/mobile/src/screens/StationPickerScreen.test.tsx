@@ -18,6 +18,15 @@ test('a line with a name puts that station first', async () => {
   expect(rowNames()[0]).toMatch(/^86 St, .+, lines? .*Q/);
 });
 
+test('a row found by another name in its complex shows that name', async () => {
+  await type('Search stations', 'bleecker');
+  expect(screen.getByText('Includes Bleecker St')).toBeVisible();
+  expect(rowNames()[0]).toMatch(/^Broadway-Lafayette St, .*Bleecker St/);
+
+  await type('Search stations', 'new utrecht');
+  expect(rowNames()).toEqual([expect.not.stringContaining('Includes')]);
+});
+
 test('a search with no match says so, and clearing it brings the list back', async () => {
   const all = rowNames();
   await type('Search stations', 'xylophone');
