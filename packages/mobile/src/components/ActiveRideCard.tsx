@@ -1,13 +1,12 @@
 // The ride in progress: minutes to the next saved station, over a strip from
 // where the train is to there.
 
-import { minutesTo } from '@stop-alarm/engine';
-import { describeCard } from '@stop-alarm/engine';
+import { describeCard, minutesTo } from '@stop-alarm/engine';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAlarmState, useNetworkMap } from '../context/AlarmContext';
 import { count } from '../helpers/format';
-import { phrase } from '../helpers/stationText';
+import { marksOf, phrase } from '../helpers/stationText';
 import { useSurfaces } from '../hooks/useSurfaces';
 import { LAYOUT } from '../theme';
 import AppText from './AppText';
@@ -17,6 +16,7 @@ export default function ActiveRideCard(): ReactElement | null {
   const map = useNetworkMap();
   const ride = useAlarmState(state => state.card);
   const saved = useAlarmState(state => state.saved);
+  const alerted = useAlarmState(state => state.ride.alertedStationIds);
   const { card } = useSurfaces();
   if (!ride) return null;
 
@@ -24,6 +24,8 @@ export default function ActiveRideCard(): ReactElement | null {
   const { title, body } = describeCard(ride, map);
   const nameOf = (id: string): string => map.stations.get(id)?.name ?? '';
   const goal = saved.find(({ stationId }) => stationId === next?.stationId);
+  const arrived = !next && alerted.includes(ride.stationId);
+  const here = arrived ? 'Your stop' : 'Your train';
 
   return (
     <View
@@ -45,12 +47,12 @@ export default function ActiveRideCard(): ReactElement | null {
       <RouteStrip
         from={{
           title: nameOf(ride.stationId),
-          detail: ride.estimated ? 'Your train · estimated' : 'Your train',
+          detail: ride.estimated ? `${here} · estimated` : here,
         }}
         to={
           next && {
             title: nameOf(next.stationId),
-            detail: goal?.label ?? 'Next saved station',
+            detail: (goal && marksOf(goal)) ?? 'Next saved station',
           }
         }
       />

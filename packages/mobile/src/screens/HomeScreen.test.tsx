@@ -7,6 +7,7 @@ import {
   alarmSwitch,
   button,
   heading,
+  hopSec,
   L_STOPS,
   launch,
   launchWith,
@@ -19,7 +20,7 @@ import {
   wait,
 } from '../testing/renderApp';
 
-const [first, second, , , , far] = L_STOPS.slice(8);
+const [first, second, third, , , far] = L_STOPS.slice(8);
 
 const comeToFront = () =>
   act(async () => {
@@ -117,6 +118,18 @@ test('the ride card gives the same minutes as the lock screen', async () => {
     expect(screen.getByText(minutes)).toBeVisible();
     await wait(phone, 15);
   }
+});
+
+test('the ride card marks a transfer ahead, then says that it is here', async () => {
+  const change = { ...third, label: 'Gym', role: 'transfer' };
+  const { phone } = await launchWith([change], { on: true });
+  const card = () => screen.getByLabelText(/^This ride/);
+  await rideFrom(phone, first, second);
+  expect(card()).toHaveTextContent(/Your train.*Gym · Transfer/);
+
+  await wait(phone, hopSec(second, third));
+  await act(() => phone.moveTo(third.platform));
+  expect(card()).toHaveTextContent(`${third.name}Your stop`);
 });
 
 test('stations unreadable at launch come back once storage does', async () => {
