@@ -93,7 +93,9 @@ export function createPlayer(phone: LocalPhone, alarm: Alarm): Player {
   async function step(): Promise<void> {
     const { ride, held } = state;
     if (!ride) return phone.advance(MOMENT_SEC);
-    if (!ahead.length) return end();
+    const { networkId } = ride.legs[0].calls[0].station;
+    const leftNetwork = networkId !== alarm.getState().settings.networkId;
+    if (!ahead.length || leftNetwork) return end();
     const moment: Moment =
       held && isAboard(ahead[0])
         ? { ...ahead[0], activity: 'held' }

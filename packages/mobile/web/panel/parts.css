@@ -158,6 +158,9 @@
 .segments {
   display: flex;
 }
+.settings {
+  gap: var(--space-xs);
+}
 .settings .segments {
   width: 160px;
 }
