@@ -85,6 +85,24 @@ test('changing network clears the stations only once confirmed', async ({
   await expect(rider.cards).toHaveText([/Howard/]);
 });
 
+test('a double tap on a network does not answer its confirmation', async ({
+  rider,
+  page,
+}) => {
+  await rider.start('Harvard');
+  await rider.tap('Settings');
+  await rider.button(/^Network/).click();
+  await rider.tap(CHICAGO);
+  const yes = await rider.button('Change network').boundingBox();
+  await rider.tap('Cancel');
+
+  // Another network's card lies where that button comes up.
+  await page.mouse.dblclick(yes.x + yes.width / 2, yes.y + yes.height - 4);
+  await expect(rider.app.getByRole('alertdialog')).toBeVisible();
+  await page.reload();
+  await expect(rider.cards).toHaveText([/Harvard/]);
+});
+
 test('a failed save says so, and loses neither value', async ({
   rider,
   page,

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAlarm } from '../context/AlarmContext';
 import { usePalette } from '../context/PaletteContext';
+import { ignoreRepeats } from '../helpers/doubleTap';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { LARGE_TYPE_MAX_SCALE, LAYOUT, RADIUS, SIZE, SPACE } from '../theme';
 import AppText from './AppText';
@@ -43,6 +44,11 @@ export default function AlertBanner({ alert, compact }: Props): ReactElement {
   // An open keyboard could cover Got it.
   useEffect(() => Keyboard.dismiss(), []);
 
+  function handleGotIt(): void {
+    ignoreRepeats();
+    alarm.gotIt(alert.stationId);
+  }
+
   return (
     <View role="alert" style={LAYOUT.stack}>
       <View style={LAYOUT.tightStack}>
@@ -57,8 +63,7 @@ export default function AlertBanner({ alert, compact }: Props): ReactElement {
         </AppText>
       </View>
       <Tappable
-        vanishes
-        onPress={() => alarm.gotIt(alert.stationId)}
+        onPress={handleGotIt}
         style={[
           styles.gotIt,
           compact && styles.compact,

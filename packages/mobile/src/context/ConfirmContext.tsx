@@ -6,6 +6,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import ConfirmDialog from '../components/ConfirmDialog';
 import type { Question } from '../components/ConfirmDialog';
+import { ignoreRepeats } from '../helpers/doubleTap';
 import { webOnly } from '../helpers/webOnly';
 import { LAYOUT } from '../theme';
 
@@ -18,6 +19,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [open, setOpen] = useState<Parameters<Confirm> | null>(null);
   const confirm = useCallback<Confirm>((...asked) => {
     Keyboard.dismiss();
+    ignoreRepeats();
     setOpen(asked);
   }, []);
   const close = useCallback(() => setOpen(null), []);

@@ -1,5 +1,5 @@
-// Recognises the rest of a double tap on a control that has just gone. Got it
-// leaves the alarm's switch, or another alert's Got it, under a sleepy thumb.
+// Drops the rest of a double tap where the first half puts something costly
+// under the thumb: the alarm's switch, another alert, or a confirmation's yes.
 
 import type { GestureResponderEvent } from 'react-native';
 import { SIZE } from '../theme';
@@ -7,20 +7,22 @@ import { SIZE } from '../theme';
 /** Twice the systems' double-tap time, for someone just woken. */
 const DOUBLE_TAP_MS = 600;
 
-let last: { x: number; y: number; at: number } | null = null;
+let last = { x: 0, y: 0, at: 0, guarded: false };
 
-export function guardSpot(press?: GestureResponderEvent): void {
-  if (!press) return;
-  const { pageX, pageY } = press.nativeEvent;
-  last = { x: pageX, y: pageY, at: press.timeStamp };
+/** Guards the spot of the press being handled, until the tapping there pauses. */
+export function ignoreRepeats(): void {
+  last.guarded = true;
 }
 
-/** A screen reader's press has no position, so it never is one. */
-export function isRepeat(press?: GestureResponderEvent): boolean {
-  if (!press || !last) return false;
-  const { pageX, pageY } = press.nativeEvent;
-  return (
-    Math.abs(press.timeStamp - last.at) < DOUBLE_TAP_MS &&
-    Math.hypot(pageX - last.x, pageY - last.y) < SIZE.target
-  );
+/** A screen reader's press has no position, so it is always admitted. */
+export function admit(press?: GestureResponderEvent): boolean {
+  if (!press) return true;
+  const { pageX: x, pageY: y } = press.nativeEvent;
+  const at = press.timeStamp;
+  const repeat =
+    last.guarded &&
+    Math.abs(at - last.at) < DOUBLE_TAP_MS &&
+    Math.hypot(x - last.x, y - last.y) < SIZE.target;
+  last = { x, y, at, guarded: repeat };
+  return !repeat;
 }
