@@ -18,7 +18,10 @@ export type WatchedCircle = {
   riderSide: 'inside' | 'outside' | 'either';
 };
 
-/** Serials count up from 1 for the life of the process. */
+/**
+ * Serials count up from 1 for the life of the process. The id is empty for a
+ * wake that no fence caused.
+ */
 export type Crossing = { serial: number; fenceId: string; entered: boolean };
 
 export interface Spec extends TurboModule {
