@@ -143,6 +143,38 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(backups()).toEqual([]);
   });
 
+  if (os === 'ios')
+    test("clearing an earlier ride's backups does not use up this ride's alert", async () => {
+      await enterStation();
+      await ride(DAVIS, HARVARD);
+      phone.kill();
+      await spend(1200, 'running');
+      await spend(300, 'walking', HOME);
+
+      await enterStation();
+      await ride(DAVIS, HARVARD);
+      expect(backups()).toHaveLength(40);
+      await phone.touch(backups()[0], 'swipe');
+      expect(backups()).toEqual([]);
+
+      await ride(HARVARD, CENTRAL);
+      await spend(20, 'running');
+      expect(phone.centre.showing.has(ALERT)).toBe(true);
+      expect(phone.centre.scheduled.size).toBe(40);
+    });
+
+  if (os === 'android')
+    test('boarding wakes the alarm when no crossing comes', async () => {
+      phone.watcher.moveTo = () => {};
+      await enterStation();
+      expect(phone.isRunning()).toBe(false);
+
+      phone.watcher.report('', false);
+      await ride(DAVIS, CENTRAL);
+      await spend(20, 'running');
+      expect(phone.centre.showing.has(ALERT)).toBe(true);
+    });
+
   test('speech starts in earbuds and stops when they come out', async () => {
     await rideToAlert();
     expect(phone.audio.spoken).toEqual([]);

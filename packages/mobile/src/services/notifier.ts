@@ -4,7 +4,13 @@ import notifee, { EventType } from '@notifee/react-native';
 import type { Event, Notification } from '@notifee/react-native';
 import type { Notifier } from '@stop-alarm/engine';
 import LockScreen from '../../specs/NativeLockScreenAndroid';
-import { cancelBackup, isBackup, scheduleBackup } from './backup';
+import {
+  cancelBackup,
+  clearDeliveredBackups,
+  isBackup,
+  isExpiredBackup,
+  scheduleBackup,
+} from './backup';
 import { alertFor, alertId, CARD_ID, cardFor, declareKinds } from './notices';
 
 /**
@@ -46,9 +52,12 @@ export function createNotifier(): Notifier {
     cancelBackup,
     onGotIt(listener) {
       async function handleEvent(event: Event): Promise<void> {
-        const stationId = event.detail.notification?.data?.stationId;
-        if (typeof stationId === 'string' && isGotIt(event))
-          listener(stationId);
+        const { notification = {} } = event.detail;
+        const stationId = notification.data?.stationId;
+        if (typeof stationId !== 'string' || !isGotIt(event)) return;
+        // Passed on, an earlier ride's Got it would use up this ride's alert.
+        if (isExpiredBackup(notification)) await clearDeliveredBackups();
+        else listener(stationId);
       }
       notifee.onForegroundEvent(handleEvent);
       // On Android a tap can start the process just to run this one.

@@ -50,6 +50,8 @@ export function createFakeNotifee(os) {
       },
       cancelNotification: async id => remove([id]),
       cancelAllNotificationsWithIds: async ids => remove(ids),
+      cancelDisplayedNotificationsWithIds: async ids =>
+        ids.forEach(id => centre.showing.delete(id)),
       getNotificationSettings: async () => ({
         authorizationStatus: centre.status,
         ios: { alert: 1, lockScreen: centre.lockScreen },
