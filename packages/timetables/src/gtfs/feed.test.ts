@@ -211,6 +211,7 @@ describe('a broken feed is refused', () => {
       calls('stop_id', 'stop'),
     ],
     ['stop_times.txt, line 3: it is not valid CSV', calls(',b,', ',"b,')],
+    ['stop_times.txt, line 4: it is not valid CSV', calls('\n', '\n\n\n"')],
     ['stop_times.txt: it has no row for any train', calls(/\n.*/s, '')],
     ['line 2: stop_id "a\\u001b" is not', calls(',a,', ',a\u001b,')],
     ['stop_times.txt: the file is empty', { 'stop_times.txt': '' }],

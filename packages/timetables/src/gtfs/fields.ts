@@ -14,10 +14,8 @@ const shaped = <Output>(
 ): v.GenericSchema<string, Output> =>
   v.pipe(v.string(), v.regex(shape, message), v.transform(convert));
 
-function toSeconds(value: string): number {
-  const [hours, minutes, seconds] = value.split(':');
-  return +hours * 3600 + +minutes * 60 + +seconds;
-}
+const toSeconds = (value: string): number =>
+  +value.slice(0, -6) * 3600 + +value.slice(-5, -3) * 60 + +value.slice(-2);
 
 export const anyText = v.optional(v.string(), '');
 

@@ -3,7 +3,7 @@
 
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { CsvError, Parser } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import * as v from 'valibot';
 import { BuildError, placeError } from '../buildError';
 import type { Source } from './source';
@@ -11,37 +11,18 @@ import type { Source } from './source';
 /** Far above any real row. It stops an unclosed quote from swallowing the file. */
 const MAX_ROW_BYTES = 100_000;
 
+/** Some seconds of reading. A city's buses run to several million lines. */
+const LINES_PER_REPORT = 1e6;
+
 const CSV_OPTIONS = {
   bom: true,
   trim: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_quotes: true,
-  skip_empty_lines: true,
   // Checked in readTable, where the message can name the likely cause.
   relax_column_count: true,
   max_record_size: MAX_ROW_BYTES,
 };
-
-/**
- * Hands over each row as it is parsed. The on_record option would too, but it
- * copies the parser's state for every row, which doubles the time.
- */
-class RowParser extends Parser {
-  constructor(private onRow: (cells: string[], line: number) => void) {
-    super(CSV_OPTIONS);
-  }
-
-  push(cells: string[] | null): boolean {
-    if (cells === null) return super.push(null);
-    try {
-      if (!this.destroyed && cells.some(Boolean))
-        this.onRow(cells, this.info.lines);
-    } catch (error) {
-      this.destroy(error as Error);
-    }
-    return true;
-  }
-}
 
 export interface TableSpec<Entries extends v.ObjectEntries> {
   file: string;
@@ -50,6 +31,8 @@ export interface TableSpec<Entries extends v.ObjectEntries> {
   optional?: boolean;
   /** Passes over a row before it is checked, such as a bus's. */
   skip?(row: Record<keyof Entries, string>): boolean;
+  /** Told of progress through a long table. */
+  report?(message: string): void;
 }
 
 export function tableError(
@@ -87,7 +70,7 @@ function findColumns(
 /** An error thrown by onRow is reported at that row's line. */
 export async function readTable<Entries extends v.ObjectEntries>(
   source: Source,
-  { file, columns, optional, skip }: TableSpec<Entries>,
+  { file, columns, optional, skip, report }: TableSpec<Entries>,
   onRow: (
     row: v.InferOutput<v.ObjectSchema<Entries, undefined>>,
     line: number
@@ -122,14 +105,20 @@ export async function readTable<Entries extends v.ObjectEntries>(
     throw new Error(`${column} "${row[column]}" ${result.issues[0].message}.`);
   }
 
-  const parser = new RowParser((cells, line) => {
-    lastLine = line;
-    try {
-      take(cells, line);
-    } catch (error) {
-      if (error instanceof BuildError) throw error;
-      throw tableError(source, file, (error as Error).message, line);
-    }
+  const parser = parse({
+    ...CSV_OPTIONS,
+    on_record(cells, { lines }) {
+      lastLine = lines;
+      if (lines % LINES_PER_REPORT === 0)
+        report?.(`read ${lines.toLocaleString('en-US')} lines of ${file}`);
+      try {
+        if (cells.some(Boolean)) take(cells, lines);
+      } catch (error) {
+        if (error instanceof BuildError) throw error;
+        throw tableError(source, file, (error as Error).message, lines);
+      }
+      return null;
+    },
   });
 
   try {

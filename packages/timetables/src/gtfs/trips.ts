@@ -142,7 +142,8 @@ async function readFrequencies(
 async function readCalls(
   source: Source,
   trips: TripIndex,
-  findStop: StopFinder
+  findStop: StopFinder,
+  report: (message: string) => void
 ): Promise<void> {
   await readTable(
     source,
@@ -158,6 +159,7 @@ async function readCalls(
         drop_off_type: boarding,
       },
       skip: row => trips.get(row.trip_id) === null,
+      report,
     },
     (call, row) => {
       const trip = findTrip(trips, call.trip_id);
@@ -203,7 +205,7 @@ export async function readTrips(
   const routes = await readRoutes(source, facts, report);
   const index = await readTripRows(source, facts, routes);
   await readFrequencies(source, index);
-  await readCalls(source, index, findStop);
+  await readCalls(source, index, findStop, report);
   const trips = [...index.values()].filter(trip => trip !== null);
   for (const trip of trips) orderCalls(source, trip.calls);
   const calling = trips.filter(trip => trip.calls.length > 0);
