@@ -24,10 +24,12 @@ import {
 const twoNetworks = [toyNetwork(), toyNetwork({ id: 'other' })];
 
 test('one network alone is built, with progress and a word on what is left out', async () => {
+  const trips = [...Array(40).fill(NORTH), SOUTH, SOUTH.replace('week', 'sun')];
   const feed = {
     ...TOY,
     ...withRows('routes.txt', 'new,1', 'bus,3'),
-    ...withRows('trips.txt', 'r,week,t2', 'r,week,t3'),
+    ...edited('calendar.txt', '0,0,1,', '0,0,0,'),
+    ...timetable(...trips, 'r week', 'r week'),
   };
   const job = jobFor(inFolder('toy', feed), twoNetworks);
   await buildPacks(job);
@@ -35,7 +37,8 @@ test('one network alone is built, with progress and a word on what is left out',
   expect(job.report.mock.calls.flat()).toEqual([
     expect.stringContaining('toy: reading'),
     'toy: left out rail route "new", which no line lists',
-    expect.stringContaining('toy: left out 2 trips that have no stops'),
+    'toy: left out 2 trips that have no stops',
+    'toy: left out service "sun", which runs on no day',
     'Toy metro: 4 stations, 2 patterns, 6 hops (0 estimated)',
   ]);
 });

@@ -80,7 +80,10 @@ async function readServices(
     row => {
       if (row.end_date < row.start_date)
         throw new Error('end_date is before start_date.');
-      serviceOf(row.service_id).weekly = {
+      const service = serviceOf(row.service_id);
+      if (service.weekly)
+        throw new Error(`service_id "${row.service_id}" appears twice.`);
+      service.weekly = {
         first: row.start_date,
         last: row.end_date,
         weekdays: WEEKDAYS.map(weekday => row[weekday]),

@@ -65,6 +65,11 @@ describe('the same pack comes from', () => {
         ...withRows('stops.txt', 'kerb,Alder,,,'),
         ...timetable(NORTH, 'bus never kerb@soon a@08:00:00', SOUTH),
       },
+      "a replacement bus under the line's own route": {
+        ...timetable(NORTH, SOUTH, 'r week a@08:00:00 c@08:20:00'),
+        'trips.txt':
+          'route_id,service_id,trip_id,trip_route_type\nr,week,t0,\nr,week,t1,\nr,week,t2,3',
+      },
     })
   )('%s', async (_, changes) => {
     expect(await packText(inFolder('toy', { ...TOY, ...changes }))).toBe(clean);
@@ -212,12 +217,20 @@ describe('a broken feed is refused', () => {
     ],
     ['stop_times.txt, line 3: it is not valid CSV', calls(',b,', ',"b,')],
     ['stop_times.txt, line 4: it is not valid CSV', calls('\n', '\n\n\n"')],
-    ['stop_times.txt: it has no row for any train', calls(/\n.*/s, '')],
+    [
+      'stop_times.txt: it has no row for 1 of 2 trains, such as the one on line 3 of trips.txt',
+      calls(/\nt1.*/s, ''),
+    ],
     ['line 2: stop_id "a\\u001b" is not', calls(',a,', ',a\u001b,')],
     ['stop_times.txt: the file is empty', { 'stop_times.txt': '' }],
     [
-      'stop_times.txt: no train runs on Red Line',
+      'calendar.txt: no train runs on Red Line',
       edited('calendar.txt', '1,1,1,1,1', '0,0,0,0,0'),
+    ],
+    ['trips.txt: no train runs on Red Line', timetable()],
+    [
+      'calendar.txt, line 3: service_id "week" appears twice',
+      edited('calendar.txt', 'sun,', 'week,'),
     ],
     ['toy: stop_times.txt is missing', { 'stop_times.txt': null }],
     ['stops.txt: the file is missing', { 'stops.txt': null }],

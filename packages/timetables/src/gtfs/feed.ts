@@ -53,7 +53,8 @@ function assembledFeed(
 async function officialFeed(
   source: Source,
   facts: FeedFacts,
-  trips: Trip[]
+  trips: Trip[],
+  report: (message: string) => void
 ): Promise<Feed> {
   const used = new Set(trips.map(trip => trip.serviceId));
   const { from, to, daysPerWeek } = await readCalendar(source, used);
@@ -68,6 +69,10 @@ async function officialFeed(
       );
     return { ...trip, perWeek: days * trip.departures };
   });
+  // Right for the MBTA's reference trips, but also how a lost calendar row looks.
+  for (const [serviceId, days] of daysPerWeek)
+    if (days === 0)
+      report(`left out service "${serviceId}", which runs on no day`);
   return {
     facts,
     assembled: false,
@@ -76,6 +81,21 @@ async function officialFeed(
     ],
     trains: trains.filter(train => train.perWeek > 0),
   };
+}
+
+function refuseIdleLine(
+  source: Source,
+  file: string,
+  { lines }: FeedFacts,
+  trips: Trip[]
+): void {
+  const idle = lines.find(line => !trips.some(trip => trip.line === line));
+  if (idle)
+    throw tableError(
+      source,
+      file,
+      `no train runs on ${idle.name}. If the feed is whole and the line has closed, remove it from the network's file.`
+    );
 }
 
 export async function readFeed(
@@ -87,21 +107,14 @@ export async function readFeed(
   try {
     const findStop = await readStops(source, facts);
     const trips = await readTrips(source, facts, findStop, report);
+    refuseIdleLine(source, 'trips.txt', facts, trips);
     // Known by its placeholder service, so the agency's own feed needs no edit.
     const { assembled } = facts;
     const feed =
       assembled && trips.every(trip => trip.serviceId === assembled.service)
         ? assembledFeed(facts, assembled, trips)
-        : await officialFeed(source, facts, trips);
-    const idle = facts.lines.find(
-      line => !feed.trains.some(train => train.line === line)
-    );
-    if (idle)
-      throw tableError(
-        source,
-        'stop_times.txt',
-        `no train runs on ${idle.name}. If the file is whole and the line has closed, remove it from the network's file.`
-      );
+        : await officialFeed(source, facts, trips, report);
+    refuseIdleLine(source, 'calendar.txt', facts, feed.trains);
     return feed;
   } finally {
     source.close();

@@ -35,6 +35,9 @@ type TripIndex = Map<string, Trip | null>;
 
 /** Tram and subway. Commuter rail (2) is left out unless a line lists it. */
 const METRO_ROUTE_TYPES = ['0', '1'];
+const BUS_ROUTE_TYPE = '3';
+/** Agencies leave the odd trip without stops. More means a file cut short. */
+const MAX_SHARE_WITHOUT_STOPS = 0.05;
 const NOT_AVAILABLE = '1';
 const boarding = v.optional(code(['', '0', '1', '2', '3']), '');
 
@@ -76,11 +79,14 @@ async function readTripRows(
     service_id: id,
     trip_id: id,
     direction_id: v.optional(code(['', '0', '1']), ''),
+    // The MBTA's mark for a replacement bus that runs under a rail route's id.
+    trip_route_type: anyText,
   };
   await readTable(source, { file: 'trips.txt', columns }, (trip, row) => {
     if (!routes.has(trip.route_id))
       throw new Error(`route_id "${trip.route_id}" is not in routes.txt.`);
-    const line = routes.get(trip.route_id);
+    const isBus = trip.trip_route_type === BUS_ROUTE_TYPE;
+    const line = isBus ? undefined : routes.get(trip.route_id);
     if (trips.has(trip.trip_id) && (line || trips.get(trip.trip_id)))
       throw new Error(`trip_id "${trip.trip_id}" appears twice.`);
     const counted = (trip as Record<string, string>)[countColumn ?? ''];
@@ -139,12 +145,14 @@ async function readFrequencies(
   );
 }
 
+/** Gives the trips that have a row, even if they only pass through. */
 async function readCalls(
   source: Source,
   trips: TripIndex,
   findStop: StopFinder,
   report: (message: string) => void
-): Promise<void> {
+): Promise<Set<Trip>> {
+  const found = new Set<Trip>();
   await readTable(
     source,
     {
@@ -163,6 +171,7 @@ async function readCalls(
     },
     (call, row) => {
       const trip = findTrip(trips, call.trip_id);
+      found.add(trip);
       const passesThrough =
         call.pickup_type === NOT_AVAILABLE &&
         call.drop_off_type === NOT_AVAILABLE;
@@ -176,6 +185,7 @@ async function readCalls(
       });
     }
   );
+  return found;
 }
 
 function orderCalls(source: Source, calls: Call[]): void {
@@ -205,15 +215,20 @@ export async function readTrips(
   const routes = await readRoutes(source, facts, report);
   const index = await readTripRows(source, facts, routes);
   await readFrequencies(source, index);
-  await readCalls(source, index, findStop, report);
+  const found = await readCalls(source, index, findStop, report);
   const trips = [...index.values()].filter(trip => trip !== null);
+  const lost = trips.filter(trip => !found.has(trip));
+  if (lost.length > trips.length * MAX_SHARE_WITHOUT_STOPS)
+    throw tableError(
+      source,
+      'stop_times.txt',
+      `it has no row for ${lost.length} of ${trips.length} trains, such as the one on line ${lost[0].row} of trips.txt. A spreadsheet cuts a file short at about a million rows.`
+    );
   for (const trip of trips) orderCalls(source, trip.calls);
   const calling = trips.filter(trip => trip.calls.length > 0);
-  if (calling.length === 0)
-    throw tableError(source, 'stop_times.txt', 'it has no row for any train.');
   if (calling.length < trips.length)
     report(
-      `left out ${trips.length - calling.length} trips that have no stops: check that stop_times.txt is whole`
+      `left out ${trips.length - calling.length} trips that have no stops`
     );
   return calling;
 }
