@@ -20,7 +20,18 @@ import type { Problems } from './files';
 import { packageFolder } from './tools';
 
 const SOURCES = `${ANDROID}/java/app/subwaystopalarm`;
+const GRADLE_FILES = [
+  'android/settings.gradle',
+  'android/build.gradle',
+  'android/app/build.gradle',
+];
 const COMPONENT = /\)?\s:\s*(Application|\w*Activity|\w*Service|\w*Receiver)\(/;
+
+/** Names that Kotlin needs no import for. */
+const KOTLIN_NAMES = [
+  ...['Any', 'Boolean', 'Double', 'Float', 'Int', 'Long', 'String', 'Unit'],
+  ...['Array', 'List', 'LongArray', 'Map', 'Set', 'Suppress', 'Void'],
+];
 
 function* checkComponents(sources: string[]): Problems {
   const declared = ['application', 'activity', 'service', 'receiver']
@@ -53,6 +64,26 @@ function* checkImports(sources: string[]): Problems {
     }
 }
 
+/** Catches a lost import, and a lost file that its own package still uses. */
+function* checkNames(sources: string[]): Problems {
+  const declaration = /\b(?:class|interface|object) ([A-Z]\w*)/g;
+  // Not constants, which a class can inherit from the platform.
+  const use = /(?<![.\w])([A-Z]+[a-z]\w*|R\b)/g;
+  for (const file of sources) {
+    const code = readCode(file).replace(/"[^"\n]*"/g, '');
+    const known = [
+      ...KOTLIN_NAMES,
+      ...captures(code, /^import [\w.]+\.(\w+)/gm),
+      ...sources
+        .filter(other => dirname(other) === dirname(file))
+        .flatMap(other => captures(readCode(other), declaration)),
+    ];
+    for (const name of new Set(captures(code, use)))
+      if (!known.includes(name))
+        yield `${file} uses ${name}, which is not imported or in its package.`;
+  }
+}
+
 function* checkResources(sources: string[]): Problems {
   const files = filesIn(`${ANDROID}/res`, /\.xml$/);
   // Only plain values count, since a night-only one is missing by day.
@@ -81,7 +112,7 @@ function* checkResources(sources: string[]): Problems {
 }
 
 function* checkGradle(): Problems {
-  for (const file of ['android/settings.gradle', 'android/app/build.gradle'])
+  for (const file of GRADLE_FILES)
     for (const path of captures(read(file), /["'](\.\.\/[^"']+)/g))
       if (!exists(join(dirname(file), path)))
         yield `${file} names ${path}, which is missing.`;
@@ -93,6 +124,7 @@ export function* checkAndroidProject(): Problems {
   const sources = filesIn(SOURCES, /\.kt$/);
   yield* checkComponents(sources);
   yield* checkImports(sources);
+  yield* checkNames(sources);
   yield* checkResources(sources);
   yield* checkGradle();
 

@@ -1,6 +1,7 @@
 // Checks that every iOS source and asset is in the Xcode project's right build
 // phase, and that everything the project names exists.
 
+import { readFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { project } from 'xcode';
 import {
@@ -25,6 +26,24 @@ interface Info {
 
 const CATALOGUE = `${IOS}/Images.xcassets`;
 
+/** A plain WAV file's samples follow this much header. */
+const WAV_HEADER_BYTES = 44;
+
+const sounds = (): string[] =>
+  captures(read(NOTICES), /'(\w+\.wav)'/g).map(name => `${IOS}/${name}`);
+
+/** iOS plays its default tone in place of a file that it cannot read. */
+function* checkSilence(): Problems {
+  for (const file of sounds().filter(exists)) {
+    const bytes = readFileSync(join(APP, file));
+    const header = bytes.toString('latin1', 0, WAV_HEADER_BYTES);
+    const samples = bytes.subarray(WAV_HEADER_BYTES);
+    const isWav = /^RIFF.{4}WAVEfmt .{20}data/s.test(header);
+    if (!isWav || samples.length === 0 || samples.some(byte => byte !== 0))
+      yield `${file} is not a silent WAV file.`;
+  }
+}
+
 function* checkPhases(): Problems {
   const { objects } = project(
     join(APP, `${IOS}.xcodeproj/project.pbxproj`)
@@ -35,13 +54,12 @@ function* checkPhases(): Problems {
     return join('ios', file?.path?.replaceAll('"', '') ?? buildId);
   };
 
-  const sounds = captures(read(NOTICES), /'(\w+\.wav)'/g);
   const phases = {
     Sources: filesIn(IOS, /\.(swift|mm?)$/),
     Resources: [
       CATALOGUE,
       `${IOS}/PrivacyInfo.xcprivacy`,
-      ...sounds.map(sound => `${IOS}/${sound}`),
+      ...sounds(),
       ...filesIn(FONTS),
     ],
   };
@@ -86,6 +104,7 @@ function* checkAssets(): Problems {
 export function* checkIosProject(): Problems {
   yield* checkPhases();
   yield* checkAssets();
+  yield* checkSilence();
 
   const swift = filesIn(IOS, /\.swift$/)
     .map(readCode)

@@ -53,6 +53,20 @@ function* checkKotlin(spec: string, java: string): Problems {
     yield `StopAlarmPackage does not register ${spec}.`;
 }
 
+/** A method that forwards to Swift is implemented only if Swift exposes the callee. */
+function* checkForwarding(code: string, file: string): Problems {
+  const swift = filesIn(IOS, /\.swift$/).map(readCode);
+  const calls = code.matchAll(/\[(StopAlarm\w+)(?:\.shared)?\s+(\w+)(:?)/g);
+  for (const [, owner, method, colon] of calls) {
+    const source = swift.find(each => each.includes(`@objc(${owner})`)) ?? '';
+    const exposed = colon
+      ? `@objc\\(${method}:`
+      : `@objc public (static )?func ${method}\\(\\)`;
+    if (!new RegExp(exposed).test(source))
+      yield `${file} calls ${owner}'s ${method}, which Swift does not expose.`;
+  }
+}
+
 function* checkObjC(spec: string, header: string, className = ''): Problems {
   const file = filesIn(IOS, /\.mm$/).find(each =>
     readCode(each).includes(`@interface ${className} : ${spec}Base`)
@@ -67,6 +81,7 @@ function* checkObjC(spec: string, header: string, className = ''): Problems {
     if (!have.includes(method)) yield `${file} lacks ${method}.`;
   const events = captures(part(`@interface ${spec}Base`), /\)(emit\w+)/g);
   yield* unsent(events, code, file);
+  yield* checkForwarding(code, file);
   if (!code.includes(`${spec}JSI>`)) yield `${file} never makes ${spec}JSI.`;
 }
 
