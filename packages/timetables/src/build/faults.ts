@@ -5,10 +5,15 @@ import { metresBetween } from './measures';
 import { MAX_SPEED_MPS } from './segments';
 
 /**
- * The longest real hop is 11 km. A far longer one means a misplaced stop,
- * whose time the repair from distance would otherwise make look possible.
+ * The longest real hop is under 20 km. A far longer one means a misplaced stop,
+ * whose blank time the repair from distance would otherwise make look possible.
  */
 const MAX_HOP_M = 30_000;
+
+/** The widest real complex spans under 500 m. */
+const MAX_STATION_SPAN_M = 1000;
+
+const CHECK_POSITIONS = 'check both positions in stops.txt';
 
 const label = (station: Station): string => `${station.name} (${station.id})`;
 
@@ -26,6 +31,18 @@ function stationFaults({ stations, lines }: Pack): string[] {
   });
 }
 
+function platformFaults({ stations }: Pack): string[] {
+  return stations.flatMap(station => {
+    const [first, ...others] = station.platforms;
+    const far = others.find(
+      other => metresBetween(first, other) > MAX_STATION_SPAN_M
+    );
+    return far
+      ? `platforms ${first.ids[0]} and ${far.ids[0]} of ${station.name} are over 1 km apart: ${CHECK_POSITIONS}`
+      : [];
+  });
+}
+
 function hopFaults({ stations, segments }: Pack): string[] {
   const byId = new Map(stations.map(station => [station.id, station]));
   return segments.flatMap(({ lineId, medianSec, ...ends }) => {
@@ -36,13 +53,16 @@ function hopFaults({ stations, segments }: Pack): string[] {
     );
     const hop = `line ${lineId} from ${label(from)} to ${label(to)}`;
     if (metres > MAX_HOP_M)
-      return `${hop} is ${Math.round(metres / 1000)} km: check both positions in stops.txt`;
+      return `${hop} is ${Math.round(metres / 1000)} km: ${CHECK_POSITIONS}`;
     if (!(medianSec > 0)) return `${hop} takes no time`;
-    return metres / medianSec > MAX_SPEED_MPS ? `${hop} is over 130 km/h` : [];
+    return metres / medianSec > MAX_SPEED_MPS
+      ? `${hop} is over 130 km/h: ${CHECK_POSITIONS}`
+      : [];
   });
 }
 
 export const findFaults = (pack: Pack): string[] => [
   ...stationFaults(pack),
+  ...platformFaults(pack),
   ...hopFaults(pack),
 ];

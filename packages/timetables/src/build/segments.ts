@@ -16,6 +16,9 @@ export const MAX_SPEED_MPS = 130 / 3.6;
  */
 const TRIM_SEC = 90;
 
+/** The most that cutting times to the minute can take from a hop. */
+const ROUNDING_SEC = 60;
+
 interface Driving {
   accelerationMps2: number;
   cruiseMps: number;
@@ -85,6 +88,12 @@ export function buildSegments(log: HopLog, facts: FeedFacts): Segment[] {
     if (scheduled >= leastSec) return { sec: scheduled, estimated: false };
 
     const back = scheduledSec(log.hops.get(hopKey(hop.line, hop.to, hop.from)));
+    // Impossible both ways means that a stop is misplaced. A repair would hide
+    // that, so the time stands and the pack is refused.
+    const mostSec = Math.max(scheduled, back) + ROUNDING_SEC;
+    if (scheduled && metres / mostSec > MAX_SPEED_MPS)
+      return { sec: scheduled, estimated: false };
+
     const byDistance = drivingSec(metres, BRISK);
     // Minutes cut from one direction are often added to the other, so a time
     // that is merely too short is raised no further than distance suggests.

@@ -39,6 +39,16 @@ test('a subway platform stays apart from the elevated one above it', async () =>
   ]);
 });
 
+test('a new platform of an underground station is underground', async () => {
+  const pack = await buildToy(southboundAt('x,Birch,40.009,-75.0,'), {
+    stations: [{ stops: ['toy:b'] }],
+    underground: ['b'],
+  });
+  expect(station(pack, 'toy:b').platforms).toMatchObject([
+    { ids: ['toy:b', 'toy:x'], underground: true },
+  ]);
+});
+
 test("a platform takes its parent's id, name and facts", async () => {
   const pack = await buildToy(
     southboundAt('x,Track 2,40.009,-75.0,P', 'P,Pine Station,40.009,-75.0,'),

@@ -89,9 +89,20 @@ function groupStops(stops: Stop[], network: NetworkFacts): Group[] {
   return sortedBy(groups.values(), group => group.id);
 }
 
+/** So that a platform the agency adds or renumbers there is underground too. */
+const isAllUnderground = (
+  { stops }: StationFacts,
+  { feeds }: NetworkFacts
+): boolean =>
+  stops.every(stopId =>
+    feeds.some(feed =>
+      feed.underground.some(id => `${feed.id}:${id}` === stopId)
+    )
+  );
+
 function toStation(
   { id, facts, stops }: Group,
-  networkId: string,
+  network: NetworkFacts,
   places: Map<Stop, Place>
 ): Station {
   const name = facts?.name ?? stops[0].name;
@@ -102,7 +113,7 @@ function toStation(
     roundTo(sum(stops.map(stop => stop[axis])) / stops.length, DEGREE_DECIMALS);
   const station: Station = {
     id,
-    networkId,
+    networkId: network.id,
     name,
     ...(otherNames.length > 0 && { otherNames }),
     lat: middle('lat'),
@@ -112,13 +123,14 @@ function toStation(
     platforms: [],
   };
 
+  const allUnderground = !!facts && isAllUnderground(facts, network);
   // An elevated platform above a subway one shares its position, not its signal.
   const platforms = new Map<string, Platform>();
   for (const stop of stops) {
     const spot = {
       lat: roundTo(stop.lat, DEGREE_DECIMALS),
       lon: roundTo(stop.lon, DEGREE_DECIMALS),
-      underground: stop.underground,
+      underground: stop.underground || allUnderground,
     };
     const platform = entryOf(platforms, JSON.stringify(spot), () => ({
       ids: [],
@@ -139,7 +151,7 @@ export function buildStations(
   const places = new Map<Stop, Place>();
   const stops = sortedBy(served, stop => stop.id);
   const stations = groupStops(stops, network).map(group =>
-    toStation(group, network.id, places)
+    toStation(group, network, places)
   );
   return { stations, places };
 }

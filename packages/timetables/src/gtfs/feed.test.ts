@@ -243,6 +243,10 @@ describe('a broken feed is refused', () => {
       edited('stops.txt', '40.009', ''),
     ],
     [
+      'stops.txt: its positions are rounded to two decimals',
+      edited('stops.txt', /(40\.\d\d)\d/g, '$1'),
+    ],
+    [
       'stops.txt, line 2: parent_station "P" is not',
       edited('stops.txt', '-75.0,', '-75.0,P'),
     ],

@@ -7,7 +7,7 @@ import type { Source } from './source';
 import { openSource } from './source';
 import { readStops } from './stops';
 import { tableError } from './table';
-import type { Trip } from './trips';
+import type { Call, Trip } from './trips';
 import { readTrips } from './trips';
 
 const WEEKDAYS_PER_WEEK = 5;
@@ -98,6 +98,18 @@ function refuseIdleLine(
     );
 }
 
+/** A spreadsheet saves what it shows, and its number format shows two decimals. */
+function refuseRoundedPositions(source: Source, trips: Trip[]): void {
+  const isRounded = ({ stop }: Call): boolean =>
+    [stop.lat, stop.lon].every(value => value === Number(value.toFixed(2)));
+  if (trips.every(trip => trip.calls.every(isRounded)))
+    throw tableError(
+      source,
+      'stops.txt',
+      'its positions are rounded to two decimals, which moves stations by hundreds of metres. Save them in full.'
+    );
+}
+
 export async function readFeed(
   path: string,
   facts: FeedFacts,
@@ -108,6 +120,7 @@ export async function readFeed(
     const findStop = await readStops(source, facts);
     const trips = await readTrips(source, facts, findStop, report);
     refuseIdleLine(source, 'trips.txt', facts, trips);
+    refuseRoundedPositions(source, trips);
     // Known by its placeholder service, so the agency's own feed needs no edit.
     const { assembled } = facts;
     const feed =
