@@ -5,7 +5,7 @@ import { metresBetween } from './measures';
 import { MAX_SPEED_MPS } from './segments';
 
 /**
- * The longest real hop is under 20 km. A far longer one means a misplaced stop,
+ * The longest real hop is 13 km. A far longer one means a misplaced stop,
  * whose blank time the repair from distance would otherwise make look possible.
  */
 const MAX_HOP_M = 30_000;

@@ -5,12 +5,12 @@ import { BuildError } from '../buildError';
 import type { Feed } from '../gtfs/feed';
 import type { Stop } from '../gtfs/stops';
 import type { NetworkFacts } from '../networkFacts';
+import { addBadges } from './badges';
 import { findFaults } from './faults';
 import { addHints } from './hints';
 import type { HopLog } from './hops';
 import { logHops } from './hops';
-import { entryOf } from './measures';
-import type { PatternLog } from './patterns';
+import type { PatternLog, Variant } from './patterns';
 import { buildPatterns, logPattern } from './patterns';
 import { buildSegments } from './segments';
 import type { Place } from './stations';
@@ -30,7 +30,7 @@ function servedStops(feeds: Feed[]): Set<Stop> {
 function buildService(
   feed: Feed,
   places: Map<Stop, Place>
-): { segments: Segment[]; patterns: Pattern[] } {
+): { segments: Segment[]; patterns: Pattern[]; variants: Variant[] } {
   const hops: HopLog = { hops: new Map(), dwells: new Map() };
   const patterns: PatternLog = new Map();
   for (const train of feed.trains) {
@@ -41,18 +41,8 @@ function buildService(
   return {
     segments: buildSegments(hops, feed.facts),
     patterns: buildPatterns(patterns, feed.assembled),
+    variants: [...patterns.values()],
   };
-}
-
-function addLines({ stations, segments, lines }: Pack): void {
-  const serving = new Map<string, Set<string>>();
-  for (const { fromStationId, toStationId, lineId } of segments)
-    for (const stationId of [fromStationId, toStationId])
-      entryOf(serving, stationId, () => new Set()).add(lineId);
-  for (const station of stations)
-    station.lines = lines
-      .map(line => line.id)
-      .filter(lineId => serving.get(station.id)?.has(lineId));
 }
 
 export function buildPack(network: NetworkFacts, feeds: Feed[]): Pack {
@@ -73,7 +63,10 @@ export function buildPack(network: NetworkFacts, feeds: Feed[]): Pack {
     segments: services.flatMap(service => service.segments),
     patterns: services.flatMap(service => service.patterns),
   };
-  addLines(pack);
+  addBadges(
+    services.flatMap(service => service.variants),
+    pack.lines
+  );
   addHints(stations, pack.patterns, places);
 
   const faults = findFaults(pack);

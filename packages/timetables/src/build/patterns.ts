@@ -8,7 +8,7 @@ import type { Visit } from './visits';
 /** A train that runs once in the whole timetable must not round to never. */
 const LEAST_TRIPS_PER_WEEK = 0.1;
 
-interface Variant {
+export interface Variant {
   lineId: string;
   stops: string[];
   stations: Station[];
