@@ -86,6 +86,10 @@ describe('the same pack comes from', () => {
         'metro.zip': zipOf(TOY),
         'rail.zip': zipOf({}),
       },
+      'those inner zips unpacked': {
+        ...inFolder('metro', TOY),
+        'rail/stop_times.txt': '',
+      },
     })
   )('%s', async (_, files) => {
     const facts = { innerZip: 'metro.zip' };
@@ -307,6 +311,16 @@ describe('a broken feed is refused', () => {
   test('a zip of two feeds', async () => {
     const zip = zipOf({ ...inFolder('old', TOY), ...inFolder('new', TOY) });
     await expect(packText({ 'toy.zip': zip })).rejects.toThrow('several feeds');
+  });
+
+  test('an inner zip beside its unpacked copy, which may be edited', async () => {
+    const files = {
+      ...inFolder('toy/metro', TOY),
+      'toy/metro.zip': zipOf(TOY),
+    };
+    await expect(packText(files, { innerZip: 'metro.zip' })).rejects.toThrow(
+      'toy: it has metro and metro.zip. Keep one.'
+    );
   });
 
   test('a table over the limit, before it is read', async () => {

@@ -105,7 +105,7 @@ function findTables(path: string, files: Table[]): Source['tables'] {
   return new Map(tables.map(file => [fileName(file), file]));
 }
 
-/** innerZip names the feed within a download that holds several. */
+/** innerZip names the feed within a download that holds several, zipped or not. */
 export async function openSource(
   path: string,
   innerZip?: string
@@ -117,6 +117,14 @@ export async function openSource(
     let { files } = outer;
     refuseHuge(path, files);
     const inner = files.find(file => basename(file.name) === innerZip);
+    const unpacked = files.filter(
+      file => `${basename(dirname(file.name))}.zip` === innerZip
+    );
+    if (inner && unpacked.length > 0)
+      throw new Error(
+        `it has ${dirname(unpacked[0].name)} and ${inner.name}. Keep one.`
+      );
+    if (unpacked.length > 0) files = unpacked;
     if (inner) {
       path = join(path, inner.name);
       ({ files } = await listZip(await buffer(inner.chunks())));
