@@ -10,7 +10,7 @@ import type { Feed } from './gtfs/feed';
 import { readFeed } from './gtfs/feed';
 import type { NetworkFacts } from './networkFacts';
 
-export interface BuildJob {
+interface BuildJob {
   feedsDir: string;
   packsDir: string;
   networks: NetworkFacts[];

@@ -22,7 +22,7 @@ interface Service {
   exceptions: Map<number, boolean>;
 }
 
-export interface Calendar {
+interface Calendar {
   from: string;
   to: string;
   /** By service id. One that the calendar does not name is absent. */

@@ -24,7 +24,7 @@ const CSV_OPTIONS = {
   max_record_size: MAX_ROW_BYTES,
 };
 
-export interface TableSpec<Entries extends v.ObjectEntries> {
+interface TableSpec<Entries extends v.ObjectEntries> {
   file: string;
   /** A column is required unless its schema is v.optional. */
   columns: Entries;
