@@ -1,7 +1,7 @@
 // Distances across a city, on a flat projection: within 0.1% at that scale and
 // several times cheaper than a great circle.
 
-import type { Point } from './pack';
+import type { Point, Station } from './pack';
 
 export const METRES_PER_DEGREE = 111_320;
 
@@ -13,3 +13,7 @@ export function distanceM(a: Point, b: Point): number {
   const east = (a.lon - b.lon) * metresPerDegreeEast((a.lat + b.lat) / 2);
   return Math.sqrt(north * north + east * east);
 }
+
+/** To the nearest of its platforms. */
+export const distanceToStationM = (point: Point, station: Station): number =>
+  Math.min(...station.platforms.map(platform => distanceM(point, platform)));

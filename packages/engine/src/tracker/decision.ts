@@ -1,20 +1,20 @@
 // The decision to alert. It waits for the stop before when the route is clear,
-// and settles for a lower chance once waiting longer would be too late.
+// and otherwise for the risk of being late to outweigh that of being wrong.
 
 import type { Approach } from '../model';
 import type { Belief } from './belief';
 import { sum } from './belief';
 import type { Routes } from './routes';
 import { stagesOf } from './stages';
-import { ALERT, ALERT_BY_TIMETABLE } from './thresholds';
+import { ALERT, RISK, RISK_BY_TIMETABLE } from './thresholds';
 
 /** What the belief says about one saved station. */
 export interface Outlook {
   stationId: string;
   /** The chance of being on a train that will stop there. */
   bound: number;
-  /** Of that, within the lead or so close that an alert would be no nuisance. */
-  soon: number;
+  /** Of that, so far off that a rider woken now would doze again. */
+  distant: number;
   /** Of that, within the time it takes to get up. */
   urgent: number;
   /** Time to go, weighted by chance. */
@@ -44,7 +44,7 @@ export function lookAhead(
   const outlooks = saved.map(({ stationId }): Outlook => ({
     stationId,
     bound: 0,
-    soon: 0,
+    distant: 0,
     urgent: 0,
     seconds: 0,
     byStops: [],
@@ -60,15 +60,12 @@ export function lookAhead(
 
     for (const { stationId, stopsAway, secondsAway, chance } of prospects) {
       const outlook = outlooks.find(each => each.stationId === stationId)!;
-      const soon =
-        stopsAway <= leadStops
-          ? weight
-          : weightWithin(weights, secondsLeft, ALERT.soonSec - secondsAway);
+      const within = (seconds: number): number =>
+        weightWithin(weights, secondsLeft, seconds - secondsAway);
       outlook.bound += chance * weight;
-      outlook.soon += chance * soon;
-      outlook.urgent +=
-        chance *
-        weightWithin(weights, secondsLeft, ALERT.getUpSec - secondsAway);
+      if (stopsAway > leadStops + 1)
+        outlook.distant += chance * (weight - within(ALERT.soonSec));
+      outlook.urgent += chance * within(ALERT.getUpSec);
       outlook.seconds += chance * (weight * secondsAway + toNextStop);
       if (hop.from.station.id !== estimatedId) continue;
       while (outlook.byStops.length <= stopsAway) outlook.byStops.push(0);
@@ -79,18 +76,20 @@ export function lookAhead(
 }
 
 export function shouldAlert(
-  { bound, soon, urgent, byStops }: Outlook,
+  { bound, distant, urgent, byStops }: Outlook,
   leadStops: number,
   sensing: boolean
 ): boolean {
-  const { risk, riskIfSure } = sensing ? ALERT : ALERT_BY_TIMETABLE;
-  if (soon >= ALERT.likely && urgent >= soon * risk) return true;
+  const risk = sensing ? RISK : RISK_BY_TIMETABLE;
+  const bearable =
+    risk.ifRight * bound + risk.ifEarly * distant + risk.ifFalse * (1 - bound);
+  if (bound >= ALERT.likely && urgent >= bearable) return true;
   if (bound < ALERT.sure) return false;
   // While an express and a local both fit, only the clock may hurry the alert.
   const withinLead = sum(byStops.slice(0, leadStops + 1));
-  const reached =
-    withinLead >= bound / 2 && withinLead >= sum(byStops) * ALERT.sameRoute;
-  return reached || urgent >= bound * riskIfSure;
+  return (
+    withinLead >= bound / 2 && withinLead >= sum(byStops) * ALERT.sameRoute
+  );
 }
 
 export const approachOf = ({

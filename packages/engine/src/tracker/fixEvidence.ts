@@ -13,6 +13,12 @@ import { FIX } from './thresholds';
 const inTunnel = ({ from, to }: Hop): boolean =>
   from.platform.underground && to.platform.underground;
 
+/** A hop with one end underground is taken to surface a little way from it. */
+const isBuried = (hop: Hop, along: number): boolean =>
+  inTunnel(hop) ||
+  (hop.from.platform.underground && along < FIX.portal) ||
+  (hop.to.platform.underground && along > 1 - FIX.portal);
+
 export interface Reception {
   /** How likely a fix like this is in a tunnel, against the open air. */
   tunnel: number;
@@ -20,35 +26,41 @@ export interface Reception {
   floor: number;
   /** The fit of someone on the street who has not moved since the last fix. */
   stayed: number;
+  /** No ride has begun, the phone is quiet, and its fixes have long been at this station. */
+  settled: boolean;
 }
 
 /** Weighs a fix within a station's radius against every place. */
 export function weighStationFix(
   belief: Belief,
   fit: FixFit,
-  { tunnel, floor, stayed }: Reception,
+  { tunnel, floor, stayed, settled }: Reception,
   map: NetworkMap
 ): void {
   // A car waiting at the lights over a station fits as well as a train below.
   belief.street[Street.driving] *= Math.max(1, stayed);
-  scale(belief.street, Math.max(1, stayed * FIX.loitering), 0, Street.driving);
+  const loitering = Math.max(1, stayed * FIX.loitering);
+  scale(belief.street, loitering, 0, Street.driving);
+  // A desk by the track gives the same fixes as a train just out of the station.
+  const most = settled ? loitering * FIX.settledTrain : Infinity;
   belief.stations.forEach((weights, id) =>
     scale(weights, floor + fit.station(map.stations.get(id)!))
   );
   belief.trains.forEach((weights, hop) => {
-    const { runs, along } = stagesOf(hop);
+    const { runs, firstCrawl, firstHeld, along } = stagesOf(hop);
     scale(weights, floor + fit.platform(hop.from.platform), 0, FIRST_RUN);
-    const heard = inTunnel(hop) ? tunnel : 1;
     for (let i = 0; i < runs; i++) {
+      const heard = isBuried(hop, along[i]) ? tunnel : 1;
       const byPlatform = i === 0 || i === runs - 1;
       const here = fit.hop(hop, along[i], hop.lengthM / runs / 2);
-      const factor = floor + here * (byPlatform ? heard ** FIX.mouth : heard);
-      weights[FIRST_RUN + i] *= factor;
-      // Someone sitting by the track gives the same fixes as a train held there.
-      weights[FIRST_RUN + runs + i] *= Math.min(
-        factor,
-        floor + Math.max(1, stayed)
+      const factor = Math.min(
+        most,
+        floor + here * (byPlatform ? heard ** FIX.mouth : heard)
       );
+      weights[FIRST_RUN + i] *= factor;
+      weights[firstCrawl + i] *= factor;
+      // Someone sitting by the track gives the same fixes as a train held there.
+      weights[firstHeld + i] *= Math.min(factor, floor + Math.max(1, stayed));
     }
   });
 }

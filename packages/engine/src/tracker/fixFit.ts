@@ -1,5 +1,6 @@
 // How well a fix fits a place, where 1 is as well as "somewhere on the street".
 
+import { clamp } from '../clamp';
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '../network/distance';
 import type { Point, Station } from '../network/pack';
 import type { Hop } from '../network/tracks';
@@ -54,7 +55,7 @@ export function fitFix(fix: Sighting): FixFit {
       const dx = east(track.to.platform) - x;
       const dy = north(track.to.platform) - y;
       const along = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
-      return hop(track, Math.min(Math.max(along, 0), 1), 0);
+      return hop(track, clamp(along, 0, 1), 0);
     },
   };
 }

@@ -144,3 +144,32 @@ test('two saved stations in a row both alert', async () => {
     'onTime',
   ]);
 });
+
+test('a train that crawls through one hop is not counted as several stops on', async () => {
+  const ride = commute('boston', ['Porter', 'Harvard'])
+    .ride(['Harvard', 'Central'], { pace: 3 })
+    .ride(['Central', 'Charles/MGH']);
+  expect(await verdicts(ride, ['Charles/MGH'])).toEqual(['onTime']);
+});
+
+test('after a transfer with no signal, the station back the way the rider came is silent', async () => {
+  const ride = commute('boston', ['Boylston', 'Park Street'], dark)
+    .wait(120)
+    .ride(['Park Street', 'North Station']);
+  expect(
+    await verdicts(ride, ['North Station', 'Copley'], {
+      transfers: ['Park Street'],
+    })
+  ).toEqual(['onTime', 'onTime']);
+});
+
+test.each([1, 2, 3, 4, 5, 6])(
+  'half an hour with the phone in hand beside an open platform is silent (%i)',
+  async seed => {
+    const day = outingIn('chicago', { seed })
+      .startAt('Bryn Mawr', 400)
+      .walk('Bryn Mawr', 80)
+      .sit(1800);
+    expect(await verdicts(day, ['Berwyn', 'Thorndale'])).toEqual([]);
+  }
+);

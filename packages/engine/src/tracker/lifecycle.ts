@@ -36,7 +36,9 @@ export function wake(goals: Goals, at: number): Trip {
  * a platform or in the office above it, a ride waits for them to stop.
  */
 export const mayHaveLeft = ({ phase, heard }: Trip, at: number): boolean =>
-  phase === 'riding' || !heard.roofed || at - heard.at >= WATCH.leftAfterMs;
+  phase === 'riding' ||
+  !heard.roofed ||
+  at - heard.signalAt >= WATCH.leftAfterMs;
 
 export function startRide(trip: Trip, at: number): Trip {
   const originId = trip.originId ?? trip.estimate?.stationId ?? null;

@@ -9,6 +9,8 @@ import type { Reviewed } from './review';
 import { review } from './review';
 import { isMoving, sense } from './senses';
 import { weighShake } from './shakeEvidence';
+import type { ShakeFit } from './shakeFit';
+import { fitShake } from './shakeFit';
 import type { Trip } from './state';
 import { nothingHeard } from './state';
 import { ALERT, STEP_SEC } from './thresholds';
@@ -16,16 +18,21 @@ import type { DueAlert } from './types';
 
 const STEP_MS = STEP_SEC * 1000;
 
-function step(trip: Trip, shake: number | null): Reviewed {
+function step(trip: Trip, fit: ShakeFit | null): Reviewed {
   const { routes } = trip;
   let { senses } = trip;
   const steppedAt = trip.steppedAt + STEP_MS;
   // A phone that has lain still this long is going nowhere.
-  if (shake !== null && senses.hasMoved && !isMoving(senses, steppedAt))
+  if (fit && senses.hasMoved && !isMoving(senses, steppedAt))
     return { trip: { ...trip, steppedAt }, due: [] };
-  const belief = advance(trip.belief, routes, senses.shake !== null);
-  if (shake !== null) {
-    senses = { ...senses, levels: weighShake(belief, shake, senses.levels) };
+  const belief = advance(
+    trip.belief,
+    routes,
+    senses.shake !== null,
+    fit?.onset
+  );
+  if (fit) {
+    senses = { ...senses, levels: weighShake(belief, fit, senses.levels) };
     if (isMoving(senses, steppedAt)) {
       weighAbsence(belief, trip, steppedAt);
       weighSilence(belief, trip, steppedAt);
@@ -64,5 +71,7 @@ export function tick(
   const heard = isMoving(before.senses, at) ? before.heard : nothingHeard(at);
   const trip = { ...before, senses, heard };
   if (at - trip.steppedAt < STEP_MS / 2) return { trip, due: [] };
-  return step(trip, senses.missed === 0 ? senses.shake : null);
+  const { shake, missed, levels } = senses;
+  if (shake === null || missed > 0) return step(trip, null);
+  return step(trip, fitShake(shake, before.senses.shake ?? shake, levels));
 }

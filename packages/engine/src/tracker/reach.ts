@@ -1,6 +1,6 @@
 // Whether the rider could have got to a place since they were last near a station.
 
-import { distanceM } from '../network/distance';
+import { distanceToStationM } from '../network/distance';
 import type { Point } from '../network/pack';
 import type { Trip } from './state';
 import { REACH } from './thresholds';
@@ -15,10 +15,7 @@ export function reachOf(
 ): Reach {
   if (!lastNear) return 'onFoot';
   const station = routes.goals.map.stations.get(lastNear.stationId)!;
-  const beyondM =
-    Math.min(...station.platforms.map(each => distanceM(each, place))) -
-    REACH.slackM -
-    slackM;
+  const beyondM = distanceToStationM(place, station) - REACH.slackM - slackM;
   const seconds = (at - lastNear.at) / 1000;
   if (beyondM <= seconds * REACH.runningSpeed) return 'onFoot';
   return beyondM <= seconds * REACH.trainSpeed ? 'byVehicle' : 'none';

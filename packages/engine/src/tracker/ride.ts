@@ -12,7 +12,7 @@ import { isMoving } from './senses';
 import type { Trip } from './state';
 import { suggestCrossing } from './suggestions';
 import { takeFix } from './takeFix';
-import { REACH, WATCH } from './thresholds';
+import { REACH, SUGGEST, WATCH } from './thresholds';
 import type { DueAlert, Goals, RideEvent, Sighting } from './types';
 
 export { ASLEEP, reportRide } from './report';
@@ -64,7 +64,12 @@ function onCrossing(
   )
     return trip;
   // Crossings are reported late, so fixes already seen know better.
-  const informed = trip.lastFix !== null || trip.clearSince !== null;
+  const { lastFix, lastNear, clearSince } = trip;
+  const seenElsewhere =
+    lastNear !== null &&
+    lastNear.stationId !== station.id &&
+    at - lastNear.at < SUGGEST.lateReportMs;
+  const informed = lastFix !== null || clearSince !== null || seenElsewhere;
   const belief = informed
     ? trip.belief
     : suggestCrossing(trip, station.id, entered);

@@ -2,6 +2,7 @@
 // travel to their saved stations, so trains that go there are favoured.
 
 import type { Approach } from '../model';
+import { distanceM } from '../network/distance';
 import type { Hop, Tracks } from '../network/tracks';
 import { tracksOf } from '../network/tracks';
 import { sum } from './belief';
@@ -21,7 +22,7 @@ export interface Prospect extends Approach {
 export interface Routes {
   goals: Goals;
   tracks: Tracks;
-  /** Saved stations this ride has been to, which no longer draw the rider. */
+  /** Where this ride began, then the saved stations it has been to. None draws the rider. */
   visited: readonly string[];
   isSaved(stationId: string): boolean;
   boarding(stationId: string): readonly Choice[];
@@ -71,6 +72,15 @@ export function chartRoutes(goals: Goals, visited: readonly string[]): Routes {
       })
   );
 
+  /** Riders seldom change trains to go back towards where they began. */
+  function pull({ from }: Hop, stationId: string): number {
+    const origin = goals.map.stations.get(visited[0]);
+    const goal = goals.map.stations.get(stationId)!;
+    return origin && distanceM(origin, goal) < distanceM(from.station, goal)
+      ? RIDER.backtrack
+      : 1;
+  }
+
   /** Each wanted station draws the rider equally, however many lines serve it. */
   function choose(options: [Hop, number][]): Choice[] {
     const frequent = options.map(([, trips]) => trips ** RIDER.frequency);
@@ -82,7 +92,9 @@ export function chartRoutes(goals: Goals, visited: readonly string[]): Routes {
     return asChances(
       options.map(([hop], n) => {
         const draw = sum(
-          serves(hop).map((share, i) => share / (service[i] + poor))
+          serves(hop).map(
+            (share, i) => (share * pull(hop, wanted[i])) / (service[i] + poor)
+          )
         );
         return {
           hop,

@@ -1,8 +1,8 @@
 // Whether the phone is moving, lying still, or unable to say.
 
 import type { MotionReading } from '../ports';
-import type { Levels } from './shakeEvidence';
-import { usualLevels } from './shakeEvidence';
+import type { Levels } from './shakeFit';
+import { usualLevels } from './shakeFit';
 import { SHAKE, WATCH } from './thresholds';
 
 export interface Senses {

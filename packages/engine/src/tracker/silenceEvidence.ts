@@ -4,12 +4,18 @@
 import type { Hop } from '../network/tracks';
 import type { Belief } from './belief';
 import { InStation, scale, Street } from './belief';
-import { DWELL_STAGES, FIRST_RUN } from './stages';
+import { DWELL_STAGES, FIRST_RUN, stagesOf } from './stages';
+import type { Routes } from './routes';
 import type { Coverage, Trip } from './state';
 import { SILENCE } from './thresholds';
 
 const inTheOpen = ({ from, to }: Hop): boolean =>
   !from.platform.underground && !to.platform.underground;
+
+const isUnderground = ({ goals }: Routes, stationId: string): boolean =>
+  goals.map.stations
+    .get(stationId)!
+    .platforms.some(({ underground }) => underground);
 
 /** Counts the underground stops of a run, of which only the last gave a fix. */
 export function noteCoverage(
@@ -38,13 +44,14 @@ export function weighAbsence(
   )
     return;
   const { stationId } = lastFix;
-  for (const hop of routes.tracks.get(stationId)!)
-    if (hop.from.platform.underground) return;
+  if (isUnderground(routes, stationId)) return;
   scale(belief.street, SILENCE.away, Street.standing);
   scale(belief.stations.get(stationId) ?? [], SILENCE.away, InStation.waiting);
   belief.trains.forEach((weights, hop) => {
-    if (hop.from.station.id === stationId)
-      scale(weights, SILENCE.away, 0, FIRST_RUN);
+    if (hop.from.station.id !== stationId) return;
+    scale(weights, SILENCE.away, 0, FIRST_RUN);
+    // Or a quiet phone on a desk nearby would pass for a train held just outside.
+    scale(weights, SILENCE.away, stagesOf(hop).firstHeld);
   });
 }
 
@@ -54,7 +61,7 @@ export function weighSilence(
   { heard, coverage, routes }: Trip,
   at: number
 ): void {
-  const silentMs = at - heard.at;
+  const silentMs = at - heard.signalAt;
   if (silentMs < SILENCE.openMs) return;
   scale(belief.street, SILENCE.street);
 
@@ -68,16 +75,20 @@ export function weighSilence(
       ? heard.stationId
       : null;
   // Where most stops give a fix, a train with none has probably not reached one.
-  const start = Number(hadSignal);
+  const start =
+    SILENCE.hope +
+    Number(
+      hadSignal &&
+        heard.stationId !== null &&
+        isUnderground(routes, heard.stationId)
+    );
   const share =
     (coverage.heard + start) / (coverage.passed + start + SILENCE.doubtStops);
   const unheard =
     1 - SILENCE.stop * share * Math.exp(-silentMs / SILENCE.fadeMs);
 
   belief.stations.forEach((weights, id) => {
-    const { platforms } = routes.goals.map.stations.get(id)!;
-    if (skyLost && !platforms.some(({ underground }) => underground))
-      scale(weights, SILENCE.open);
+    if (skyLost && !isUnderground(routes, id)) scale(weights, SILENCE.open);
     else if (id === lostAtId) scale(weights, SILENCE.platform);
   });
   belief.trains.forEach((weights, hop) => {

@@ -2,17 +2,20 @@
 // then running. Leaving each stage is a matter of chance, which spreads arrival
 // times about the timetable's as real trains do.
 
+import { clamp } from '../clamp';
 import type { Hop } from '../network/tracks';
 import { STEP_SEC, TRAIN } from './thresholds';
 
 // A train's weights are laid out as: the dwell stages, a lingering stop, the
-// running stages, then the same stages with the train held.
+// running stages, then the same stages with the train crawling, and held.
 export const DWELL_STAGES = 2;
 export const LINGERING = DWELL_STAGES;
 export const FIRST_RUN = LINGERING + 1;
 
 export interface Stages {
   runs: number;
+  firstCrawl: number;
+  firstHeld: number;
   /** The chance of leaving a stage in one step. */
   dwellRate: number;
   runRate: number;
@@ -22,9 +25,22 @@ export interface Stages {
   along: number[];
 }
 
-function cut({ seconds }: Hop): Stages {
-  const dwellSec = Math.min(
-    Math.max(seconds * TRAIN.dwellShare, TRAIN.minDwellSec),
+/**
+ * Timetables round to the minute. Underground, where no fix may correct that,
+ * the hop's length says which way they probably rounded.
+ */
+function likelySeconds({ seconds, lengthM, to }: Hop): number {
+  if (!to.platform.underground) return seconds;
+  const { stopCostSec, speed, byLength, roundingSec } = TRAIN;
+  const shift = (stopCostSec + lengthM / speed - seconds) * byLength;
+  return seconds + clamp(shift, -roundingSec, roundingSec);
+}
+
+function cut(hop: Hop): Stages {
+  const seconds = likelySeconds(hop);
+  const dwellSec = clamp(
+    seconds * TRAIN.dwellShare,
+    TRAIN.minDwellSec,
     TRAIN.maxDwellSec
   );
   const runSec = Math.max(seconds * TRAIN.pace - dwellSec, 3 * STEP_SEC);
@@ -38,9 +54,12 @@ function cut({ seconds }: Hop): Stages {
   );
   return {
     runs,
+    firstCrawl: FIRST_RUN + runs,
+    firstHeld: FIRST_RUN + 2 * runs,
     dwellRate: (DWELL_STAGES * STEP_SEC) / dwellSec,
     runRate: runs / steps,
-    secondsLeft: [...standing, ...running, ...running],
+    // A delayed train may pick up speed at any moment.
+    secondsLeft: [...standing, ...running, ...running, ...running],
     // Trains start and stop gently, so they spend longer near the platforms.
     along: elapsed.map(t => (t + t * t * (3 - 2 * t)) / 2),
   };

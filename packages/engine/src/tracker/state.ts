@@ -12,9 +12,11 @@ export interface StationFix {
   at: number;
 }
 
-/** The last fix of any kind, or the moment when fixes were first wanted. */
+/** The last fix that was weighed, or the moment when fixes were first wanted. */
 export interface Heard {
   at: number;
+  /** The last sign of signal there, counting fixes too soon or too poor to weigh. */
+  signalAt: number;
   /** The station whose radius it fell in. */
   stationId: string | null;
   /** How many fixes in a row came there while the rider was not walking. */
@@ -26,6 +28,7 @@ export interface Heard {
 /** Dated so that the first fix neither looks hasty nor ends a long silence. */
 export const nothingHeard = (at: number): Heard => ({
   at: at - FIX.skyGapMs,
+  signalAt: at - FIX.skyGapMs,
   stationId: null,
   standing: 0,
   roofed: false,

@@ -1,5 +1,4 @@
-// Takes one fix into a trip: decides how far to trust it, weighs it, and
-// notes the station it confirms.
+// Takes one fix into a trip: weighs it, and notes the station it confirms.
 
 import type { NearbyStop } from '../network/networkMap';
 import type { Run } from '../network/tracks';
@@ -17,7 +16,7 @@ import { weighStationFix, weighStreetFix } from './fixEvidence';
 import type { FixFit } from './fixFit';
 import { fitFix } from './fixFit';
 import type { Reach } from './reach';
-import { reachOf } from './reach';
+import { isTooSoon, isUsable, noteSignal, reachOfFix } from './screening';
 import { noteCoverage } from './silenceEvidence';
 import type { Trip } from './state';
 import { believeStation, runsTo, suggestStation } from './suggestions';
@@ -34,9 +33,10 @@ function receptionOf(
   trip: Trip,
   fix: Sighting,
   fit: FixFit,
+  stationIds: string[],
   at: number
 ): Reception {
-  const { lastFix, heard, routes } = trip;
+  const { lastFix, heard, routes, phase, senses } = trip;
   const fitOf = (stationId: string | null | undefined): number =>
     stationId ? fit.station(routes.goals.map.stations.get(stationId)!) : 0;
   // Fixes in quick succession come from satellites, which are neither stale nor underground.
@@ -47,6 +47,11 @@ function receptionOf(
     tunnel: Math.max(FIX.tunnel * roofed, vagueness),
     floor: FIX.wild + FIX.stale * roofed * fitOf(lastFix?.stationId),
     stayed: at - heard.at < FIX.stayMs ? fitOf(heard.stationId) : 0,
+    settled:
+      phase !== 'riding' &&
+      stationIds[0] === heard.stationId &&
+      heard.standing >= FIX.settledAfter &&
+      (senses.shake ?? Infinity) < SHAKE.atRest,
   };
 }
 
@@ -63,7 +68,7 @@ function weigh(
 ): Trip {
   const { routes, doubtedAt } = trip;
   const fit = fitFix(fix);
-  const reception = receptionOf(trip, fix, fit, at);
+  const reception = receptionOf(trip, fix, fit, stationIds, at);
   const belief = copyOf(trip.belief);
   if (reach !== 'onFoot') scale(belief.street, FIX.wild, 0, Street.driving);
   if (stationIds.length > 0) {
@@ -113,30 +118,12 @@ function clearSince(
   return isClear ? (trip.clearSince ?? at) : null;
 }
 
-function isWorthWeighing(
-  { heard, senses }: Trip,
-  fix: Sighting,
-  at: number
-): boolean {
-  if (fix.ageMs > FIX.maxAgeMs || fix.accuracyM > FIX.vagueM) return false;
-  // A poor fix mostly repeats the error of the one before, so it waits longer.
-  const gapMs =
-    FIX.minGapMs + Math.max(0, fix.accuracyM - FIX.wifiM) * FIX.gapMsPerM;
-  return senses.shake === null || at - heard.at >= gapMs;
-}
-
-function reachOfFix(trip: Trip, fix: Sighting, at: number): Reach {
-  if (trip.senses.shake === null) return 'onFoot';
-  const reach = reachOf(trip, fix, at, 2 * fix.accuracyM);
-  // Only Wi-Fi and cell towers put a phone in the wrong part of town.
-  return reach === 'none' && fix.accuracyM <= FIX.wifiM ? 'byVehicle' : reach;
-}
-
 export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
   const { shake } = before.senses;
   const reach = reachOfFix(before, fix, at);
-  if (reach === 'none' || !isWorthWeighing(before, fix, at))
-    return { trip: before, run: null };
+  if (reach === 'none' || !isUsable(fix)) return { trip: before, run: null };
+  if (isTooSoon(before, fix, at))
+    return { trip: noteSignal(before, fix, at), run: null };
 
   const near = before.routes.goals.map.stopsNear(fix, WATCH.clearM);
   const within = near.filter(
@@ -165,6 +152,7 @@ export function takeFix(before: Trip, fix: Sighting, at: number): Taken {
     ...weighed,
     heard: {
       at,
+      signalAt: at,
       stationId,
       standing,
       roofed: at - before.heard.at >= FIX.skyGapMs,

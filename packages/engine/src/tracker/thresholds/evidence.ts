@@ -4,32 +4,41 @@
 export const SHAKE = {
   /** A table is under 0.03. A phone on a standing train is about twice that. */
   still: 0.035,
+  /** Past this the phone was dropped or swung, which says no more than a stride does. */
+  loudest: 4,
   /** Where each level starts, before this phone's own are learnt. */
   standing: 0.065,
-  running: 0.24,
+  running: 0.27,
   walking: 1.6,
   /** Picking the phone up, or shifting in the seat. */
-  handled: 0.6,
-  /** Strides are even; a train's shake and a hand's are not. */
-  standingSpread: 0.8,
-  runningSpread: 0.7,
+  handled: 0.5,
+  /** The few steps through a train's door, against a full stride. */
+  stepping: 0.82,
+  /** Strides are even; a hand's shake is not. */
   walkingSpread: 0.35,
   steppingSpread: 0.45,
-  handledSpread: 1,
-  /** The share of steps in which a standing, then a running, phone is handled. */
-  fidget: 0.12,
-  jolt: 0.012,
+  handledSpread: 1.2,
+  /**
+   * `echo` is how much of one step's roughness carries into the next, and
+   * `fidget` the share of steps in which the phone is handled.
+   */
+  whileStanding: { spread: 0.7, echo: 0.3, fidget: 0.2 },
+  whileRunning: { spread: 0.7, echo: 0.5, fidget: 0.15 },
+  /** A phone in use is likely to be in use 5 s later. */
+  fidgetEcho: 0.5,
   /** The share of a walk that is as gentle as a train. */
-  stumble: 0.02,
+  stumble: 0.035,
   /** A car stands or rolls about equally. Under half, so a train wins a tie. */
   roadMix: 0.45,
-  /** One step's shake echoes the last, so each counts for about half. */
-  trust: 0.55,
+  /** Echoes last longer than the one step allowed for, so each counts a little less. */
+  trust: 0.85,
   /** Steps of evidence that the starting levels are worth. */
-  memory: 8,
-  standingMemory: 11,
+  memory: 2.5,
+  standingMemory: 6,
   /** Capped, so that a level can still follow a phone from lap to hand. */
   longestMemory: 200,
+  /** Quieter than most of a run. */
+  atRest: 0.15,
   /** Quieter than any walk. */
   belowWalking: 0.7,
 };
@@ -63,17 +72,23 @@ export const FIX = {
 
   /** The share of fixes that are far wrong, and that repeat the last station. */
   wild: 0.002,
-  stale: 0.03,
+  stale: 0.05,
   /** A good fix in a tunnel, against one in the open. */
   tunnel: 0.02,
-  /** A platform's signal reaches a little way in, so there only its root applies. */
+  /** A platform's signal reaches a little way in, so there only this power of it applies. */
   mouth: 0.5,
+  /** Packs do not say where a tunnel ends, so it is put this far along the hop. */
+  portal: 0.3,
   /** Fixes in quick succession are this much less often stale or underground. */
   roofedIfQuick: 0.2,
   /** Within this long, a fix at the same station may be the same spot on the street. */
   stayMs: 45_000,
   /** Someone who stays by a station is more likely in it than outside it. */
   loitering: 0.6,
+  /** Fixes in a row at one station: more than any dwell gives. */
+  settledAfter: 10,
+  /** After that, a quiet train outside it fits less well than someone staying put. */
+  settledTrain: 0.5,
 
   /** A fix between stations counts against a train only when it fits this badly. */
   benefitOfDoubt: 4,
@@ -116,14 +131,15 @@ export const SILENCE = {
   /** An underground platform has signal once this many fixes have come there. */
   fixesForSignal: 2,
   /** They come about every 30 s. The count stops in case the signal simply failed. */
-  platformMs: 45_000,
+  platformMs: 40_000,
   platformUntilMs: 110_000,
-  platform: 0.8,
+  platform: 0.55,
 
   /** What a step at a stop loses, where every stop so far has given a fix. */
-  stop: 0.5,
-  /** One silent stop is assumed, so that a single fix does not promise more. */
+  stop: 0.3,
+  /** Stops assumed silent, and heard, before any is passed: one fix promises little. */
   doubtStops: 1,
+  hope: 0.5,
   /** Signal comes in stretches, so what was learnt fades. */
   fadeMs: 600_000,
 };
@@ -134,10 +150,10 @@ export const SUGGEST = {
   enter: 0.1,
   enterStanding: 0.02,
   /** Less for a station with no direct train to a saved one. */
-  needsChange: 0.3,
+  needsChange: 0.16,
 
   /** A train at a station that one could have reached, that none could, or the first seen. */
-  reachable: 0.001,
+  reachable: 0.003,
   unreachable: 0.00001,
   firstSeen: 0.003,
   /** Reachable allows a train well ahead of time, from a fix late in its dwell. */
@@ -149,6 +165,8 @@ export const SUGGEST = {
   carSure: 0.99,
   /** Neighbouring fences report within moments of each other. */
   sinceEntryMs: 30_000,
+  /** A fix this recent may well be newer than the crossing being reported. */
+  lateReportMs: 120_000,
 
   /** Against the weight on foot: in a station whose fence was entered, or left. */
   entered: 1,

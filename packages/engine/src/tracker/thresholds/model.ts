@@ -4,16 +4,25 @@
 export const STEP_SEC = 5;
 
 export const TRAIN = {
-  /** Ten stages let a long run's time stray by about 30%, as real trains' do. */
-  stages: 10,
+  /** This many let a long run's time stray by about a fifth, as real trains' do. */
+  stages: 14,
   /** A short run gets fewer stages, so that none is left faster than this. */
-  fastestStage: 0.4,
+  fastestStage: 0.5,
   /** Timetables do not give the dwell, so it is a share of the hop, within limits. */
   dwellShare: 0.3,
   minDwellSec: 12,
-  maxDwellSec: 26,
+  maxDwellSec: 22,
   /** A little quicker than the timetable, as delays are modelled on top. */
-  pace: 0.95,
+  pace: 0.94,
+  /** A hop's time by its length: a stop with its braking and starting, and m/s between. */
+  stopCostSec: 62,
+  speed: 15,
+  /** That counts for less than the timetable, and for no more than its rounding. */
+  byLength: 0.4,
+  roundingSec: 30,
+  /** Behind another train or in a slow zone: this share of full speed, for some three minutes. */
+  crawlPace: 0.3,
+  pickUp: 0.03,
   /** A hold between stations lasts about four minutes. */
   release: 0.02,
   /** A train that lingers at a platform does so for about 100 s. */
@@ -24,7 +33,9 @@ export const RIDER = {
   /** The draw of all trains together, where each saved station's is about 1. */
   aimless: 0.06,
   /** Service below this share of a station's best line counts as poor. */
-  poorService: 0.3,
+  poorService: 0.55,
+  /** The draw of a saved station that the ride has so far moved away from. */
+  backtrack: 0.2,
   /** Riders wait for the train they want, so frequency counts only by its root. */
   frequency: 0.5,
   /** The walk from the entrance to the platform takes about a minute. */
@@ -44,18 +55,19 @@ export const RIDER = {
 
 /** What only an accelerometer can confirm, so all are zero without one. */
 export const CHANCE = {
-  /** Long holds are rare. Short ones pass as a slow run. */
-  hold: 0.001,
+  /** About one run in twenty is held, and one in twelve slows to a crawl. */
+  hold: 0.0033,
+  crawl: 0.0055,
   /** Per stop: the doors stay open well past the usual dwell. */
   linger: 0.1,
   /** Per stop. Not certain at a saved one, as Gym may lie on the way to Work. */
   alightAtSaved: 0.7,
   /** Per stop. Low, or standing up on the train would end the ride. */
-  alightElsewhere: 0.002,
-  /** A train comes about every five minutes, and boarding it usually shows as steps. */
-  stepOn: 0.015,
+  alightElsewhere: 0.0005,
+  /** A train comes about every four minutes, and boarding it usually shows as steps. */
+  stepOn: 0.022,
   /** Boarding with no steps seen, or straight from the stairs. */
-  slipOn: 0.002,
+  slipOn: 0.001,
   runOn: 0.0005,
   /** Walking out of a station takes a few minutes. */
   leave: 0.02,

@@ -11,20 +11,22 @@ export const ALERT = {
   sameRoute: 0.8,
   /** A miss is worse than a false alert, so well under even odds will do at the last. */
   likely: 0.28,
-  /** The last moment: when this share of that chance is nearly out of time. */
-  risk: 0.25,
-  /** Once the route is sure, being early is the only cost, so less risk is taken. */
-  riskIfSure: 0.07,
   /** An alert can start a ride, but only if the rider is probably on a train. */
-  aboard: 0.55,
+  aboard: 0.62,
   /** A fix this many stops on still alerts for a station that was missed. */
   overrunStops: 2,
   /** After a suspension, an alert for a stop passed longer ago helps nobody. */
   staleMs: 300_000,
 };
 
+/**
+ * The chance of being nearly out of time that is borne before alerting, for each
+ * thing that an alert now may turn out to be.
+ */
+export const RISK = { ifRight: 0.02, ifEarly: 0.25, ifFalse: 0.25 };
+
 /** With no shake, the timetable's time is taken as it stands. */
-export const ALERT_BY_TIMETABLE = { risk: 0.5, riskIfSure: 0.5 };
+export const RISK_BY_TIMETABLE = { ifRight: 0.5, ifEarly: 0, ifFalse: 0 };
 
 export const WATCH = {
   /** Longer than any stop at a platform, where a phone can be table-quiet. */

@@ -1,0 +1,4 @@
+// Keeps a number within limits.
+
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.min(Math.max(value, least), most);
