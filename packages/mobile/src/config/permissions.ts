@@ -81,7 +81,11 @@ export const COSTS: Record<Obstacle, { cause: string; cost: string }> = {
   },
   motion: {
     cause: 'Motion is not allowed',
-    cost: 'A ride may be noticed later.',
+    // The accelerometer needs no permission. Android's wake on boarding does.
+    cost:
+      Platform.OS === 'ios'
+        ? 'Alerts still work without it.'
+        : 'A ride may be noticed later.',
   },
   batteryLimits: {
     cause: 'Battery use is limited',
