@@ -71,6 +71,8 @@ export interface Notifier {
   showCard(notice: Notice): Promise<void>;
   hideCard(): Promise<void>;
   showAlert(notice: AlertNotice): Promise<void>;
+  /** New words for an alert that is already ringing. */
+  rewordAlert(notice: AlertNotice): Promise<void>;
   hideAlert(stationId: string): Promise<void>;
   /**
    * Has the system repeat an alert from a wall-clock time in case the process

@@ -53,6 +53,7 @@ export function createAlerter(ports: Ports): Alerter {
   let status: RideReport['state']['status'] = 'idle';
   let testAt: number | null = null;
   let swept = true;
+  let trainAtId: string | undefined;
   /** Until when each answered backup stands in for its station's alert. */
   const answered = new Map<string, number>();
 
@@ -82,6 +83,21 @@ export function createAlerter(ports: Ports): Alerter {
     if (status === 'riding') backup.cancel();
     if (next === 'idle') answered.clear();
     status = next;
+  }
+
+  /** A rider who wakes minutes later needs to know where the train is by then. */
+  function keepCurrent({ card: now, reachedIds, state }: RideReport): void {
+    if (!now || !ringer.ringing()) return;
+    for (const stationId of state.alertedStationIds) {
+      const wording = word({
+        stationId,
+        stopsAway: now.next?.stationId === stationId ? now.next.stopsAway : 0,
+        trainAtStationId: now.stationId,
+        estimated: now.estimated,
+        reached: reachedIds.includes(stationId),
+      });
+      if (wording) ringer.reword(wording);
+    }
   }
 
   /** There is one backup, so it stands behind whatever comes first. */
@@ -135,6 +151,8 @@ export function createAlerter(ports: Ports): Alerter {
       for (const [stationId, until] of answered)
         if (clock.uptime() >= until) answered.delete(stationId);
 
+      if (report.card?.stationId !== trainAtId) keepCurrent(report);
+      trainAtId = report.card?.stationId;
       for (const alert of due) {
         const wording = word(alert);
         if (wording) ringer.raise(wording);

@@ -6,6 +6,7 @@ import type { Outlet } from '../alarm/attempt';
 import type { WordedAlert } from '../alarm/types';
 import type { AlertNotice, Ports } from '../ports';
 import type { Announcer } from './announcer';
+import { sameNotice } from './wording';
 import type { Wording } from './wording';
 
 export const ALERT_LIFE_MS = 10 * 60_000;
@@ -18,6 +19,8 @@ export interface Ringer {
   /** The newest active alert. */
   ringing(): AlertNotice | null;
   raise(wording: Wording): void;
+  /** Changes the words of an active alert, and nothing else about it. */
+  reword(wording: Wording): void;
   /** Lists an alert that the rider answered before it could be raised. */
   record(wording: Wording): void;
   /** False if the station had no active alert. */
@@ -60,11 +63,15 @@ export function createRinger(ports: Ports, announcer: Announcer): Ringer {
     ];
   }
 
+  function amend(stationId: string, change: Partial<WordedAlert>): void {
+    alerts = alerts.map(alert =>
+      alert.stationId === stationId ? { ...alert, ...change } : alert
+    );
+  }
+
   function end(stationId: string, state: WordedAlert['state']): boolean {
     if (!active.delete(stationId)) return false;
-    alerts = alerts.map(alert =>
-      alert.stationId === stationId ? { ...alert, state } : alert
-    );
+    amend(stationId, { state });
     announcer.drop(stationId);
     hide(stationId);
     return true;
@@ -82,6 +89,13 @@ export function createRinger(ports: Ports, announcer: Announcer): Ringer {
       pulse();
       void banner(notice.stationId).send(() => notifier.showAlert(notice));
       announcer.say(notice.stationId, wording.speech());
+    },
+    reword({ notice, transfer }) {
+      const ringing = active.get(notice.stationId);
+      if (!ringing || sameNotice(ringing.notice, notice)) return;
+      ringing.notice = notice;
+      amend(notice.stationId, { ...notice, transfer });
+      void banner(notice.stationId).send(() => notifier.rewordAlert(notice));
     },
     record: wording => add(wording, 'acknowledged'),
     acknowledge: stationId => end(stationId, 'acknowledged'),

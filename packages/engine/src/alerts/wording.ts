@@ -12,7 +12,10 @@ export const TEST_ALERT_ID = 'test-alert';
 
 /** A backup is worded long before it is read, so it cannot place the train. */
 export type Coming = Pick<DueAlert, 'stationId' | 'stopsAway' | 'estimated'> &
-  Partial<Pick<DueAlert, 'trainAtStationId'>>;
+  Partial<Pick<DueAlert, 'trainAtStationId'>> & {
+    /** The train has got to the station, and may have left it again. */
+    reached?: boolean;
+  };
 
 export interface Wording {
   notice: AlertNotice;
@@ -36,12 +39,15 @@ const stopsToGo = (stops: number): string =>
   `${stops} ${stops === 1 ? 'stop' : 'stops'} to go`;
 
 function whereTrainIs(
-  { stationId, trainAtStationId }: Coming,
+  { stationId, trainAtStationId, reached = false }: Coming,
   map: NetworkMap
 ): string {
   if (trainAtStationId === undefined) return 'Coming up';
   if (trainAtStationId === stationId) return 'Arriving now';
-  return `Now at ${nameOf(trainAtStationId, map)}`;
+  return line(
+    reached && 'Already passed',
+    `Now at ${nameOf(trainAtStationId, map)}`
+  );
 }
 
 export function describeAlert(

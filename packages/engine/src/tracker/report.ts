@@ -21,6 +21,7 @@ export const ASLEEP: RideReport = {
   locating: false,
   state: IDLE,
   card: null,
+  reachedIds: [],
   forecast: null,
 };
 
@@ -85,6 +86,7 @@ export function reportRide(trip: Trip | null, goals: Goals): RideReport {
             next: estimate.next,
           }
         : null,
+    reachedIds: trip.routes.visited,
     forecast: riding ? forecast(trip, goals.leadStops) : null,
   };
 }

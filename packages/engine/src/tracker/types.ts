@@ -44,6 +44,8 @@ export interface RideReport {
   /** Its status is never 'alerting': alerts outlive rides, so the alarm adds that. */
   state: RideState;
   card: RideCard | null;
+  /** Where this ride began, and the saved stations it has got to since. */
+  reachedIds: readonly string[];
   /** The next alert expected, for the backup that outlives a suspension. */
   forecast: { alert: DueAlert; inMs: number } | null;
 }

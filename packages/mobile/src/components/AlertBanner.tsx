@@ -2,7 +2,7 @@
 // Got it or until the engine expires it.
 
 import type { WordedAlert } from '@stop-alarm/engine';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAlarm } from '../context/AlarmContext';
@@ -40,7 +40,9 @@ function Title({ alert, compact }: Props): ReactElement {
 export default function AlertBanner({ alert, compact }: Props): ReactElement {
   const alarm = useAlarm();
   const { onBrand } = usePalette();
-  useAnnouncement(`${alert.title}. ${alert.body}`);
+  // Once, though the second line follows the train.
+  const [firstWords] = useState(`${alert.title}. ${alert.body}`);
+  useAnnouncement(firstWords);
   // An open keyboard could cover Got it.
   useEffect(() => Keyboard.dismiss(), []);
 

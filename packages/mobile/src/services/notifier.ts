@@ -2,7 +2,7 @@
 
 import notifee, { EventType } from '@notifee/react-native';
 import type { Event, Notification } from '@notifee/react-native';
-import type { Notifier } from '@stop-alarm/engine';
+import type { AlertNotice, Notifier } from '@stop-alarm/engine';
 import LockScreen from '../../specs/NativeLockScreenAndroid';
 import {
   cancelBackup,
@@ -36,14 +36,18 @@ export function createNotifier(): Notifier {
     await notifee.displayNotification(notification);
   }
 
+  async function showAlert(notice: AlertNotice): Promise<void> {
+    const id = alertId(notice.stationId);
+    await show(alertFor(notice, id));
+    LockScreen?.makeButtonDismiss(id);
+  }
+
   return {
     showCard: notice => show(cardFor(notice)),
     hideCard: () => notifee.cancelNotification(CARD_ID),
-    async showAlert(notice) {
-      const id = alertId(notice.stationId);
-      await show(alertFor(notice, id));
-      LockScreen?.makeButtonDismiss(id);
-    },
+    showAlert,
+    // A notification replaces the one with the same id.
+    rewordAlert: showAlert,
     hideAlert: stationId => notifee.cancelNotification(alertId(stationId)),
     async scheduleBackup(notice, at) {
       await declare();

@@ -37,6 +37,25 @@ test('an ignored alert pulses every 5 s and expires at 10 minutes', async () => 
   expect(alerted()).toHaveLength(1);
 });
 
+test('an unanswered alert keeps saying where the train is, past the stop too', async () => {
+  const { rideTo, state, seen, alerted } = await ringing(inEarbuds);
+  await rideTo(4);
+  expect(seen().alerts).toMatchObject([
+    { body: expect.stringMatching(/^Arriving now/) },
+  ]);
+
+  await rideTo(5);
+  const body = expect.stringContaining(
+    `Already passed · Now at ${station(5).name}`
+  );
+  expect(seen().alerts).toMatchObject([
+    { title: 'Next stop: DeKalb Av', body },
+  ]);
+  expect(state().alerts).toMatchObject([{ body, state: 'active' }]);
+  expect(alerted()).toHaveLength(1);
+  expect(seen().spoken).toHaveLength(1);
+});
+
 test('a dismissed alert stays away while fixes flip between two stations', async () => {
   const { phone, seen, alerted } = await ringing();
   phone.tapGotIt(station(4).id);

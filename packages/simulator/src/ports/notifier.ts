@@ -31,6 +31,13 @@ export function createLocalNotifier(
     });
   }
 
+  /** As on a phone, new words for a banner that is not up put it up. */
+  function reword(notice: AlertNotice): void {
+    const rest = others(notice.stationId);
+    if (rest.length === recorder.seen.alerts.length) post(notice);
+    else recorder.record({ alerts: [...rest, notice] });
+  }
+
   function dropBackup(): void {
     cancelTimer();
     recorder.record({ backup: null });
@@ -44,6 +51,7 @@ export function createLocalNotifier(
         }),
       hideCard: () => recorder.answer(() => recorder.record({ card: null })),
       showAlert: notice => recorder.answer(() => post(notice)),
+      rewordAlert: notice => recorder.answer(() => reword(notice)),
       hideAlert: stationId =>
         recorder.answer(() => recorder.record({ alerts: others(stationId) })),
       scheduleBackup: (notice, at) =>

@@ -18,6 +18,7 @@ export const FALLIBLE = [
   'notifier.showCard',
   'notifier.hideCard',
   'notifier.showAlert',
+  'notifier.rewordAlert',
   'notifier.hideAlert',
   'notifier.scheduleBackup',
   'vibrator.pulse',
@@ -57,6 +58,7 @@ export function watchOver(rig, map) {
 
   const checks = {
     'notifier.showAlert': checkSaved,
+    'notifier.rewordAlert': checkSaved,
     'notifier.scheduleBackup': checkSaved,
     'storage.setItem': (_, text) => checkText(text, 'storage'),
     'watcher.start': fences =>
@@ -100,19 +102,21 @@ export function watchOver(rig, map) {
     };
   }
 
+  // An alert's words change while it rings.
+  const keyOf = alert => `${alert.stationId} ${alert.firedAt} ${alert.state}`;
   let known = [];
   function followState() {
     const { alerts, ride, saved } = state();
     if (ride.alertedStationIds.length === 0) alertedThisRide = [];
     for (const alert of alerts) {
       const { stationId } = alert;
-      if (alert.state !== 'active' || known.includes(alert)) continue;
+      if (alert.state !== 'active' || known.includes(keyOf(alert))) continue;
       raisedAt.set(stationId, uptime());
       if (isTest(stationId)) continue;
       forbid(alertedThisRide.includes(stationId), 'a second alert in one ride');
       alertedThisRide.push(stationId);
     }
-    known = alerts;
+    known = alerts.map(keyOf);
     judgePulse();
     forbid(saved.length > MAX_SAVED, 'too many stations');
     forbid(
