@@ -23,7 +23,7 @@ export const ALERT = {
  * The chance of being nearly out of time that is borne before alerting, for each
  * thing that an alert now may turn out to be.
  */
-export const RISK = { ifRight: 0.02, ifEarly: 0.25, ifFalse: 0.25 };
+export const RISK = { ifRight: 0.02, ifEarly: 0.2, ifFalse: 0.15 };
 
 /** With no shake, the timetable's time is taken as it stands. */
 export const RISK_BY_TIMETABLE = { ifRight: 0.5, ifEarly: 0, ifFalse: 0 };
