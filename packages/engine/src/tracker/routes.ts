@@ -63,13 +63,18 @@ export function chartRoutes(goals: Goals, visited: readonly string[]): Routes {
   /** For each wanted station, the share of a hop's trains that go on to it. */
   const serves: (hop: Hop) => number[] = remembered(
     wanted.map(() => 0),
-    hop =>
-      wanted.map((id, i) => {
-        if (id === hop.to.station.id) return 1;
-        let trips = 0;
-        hop.onward.forEach((count, next) => (trips += count * serves(next)[i]));
-        return trips / hop.trips;
-      })
+    hop => {
+      const trips = wanted.map(() => 0);
+      // A plain loop: this recurses once per stop, and Hermes runs out of
+      // stack when that goes through built-in methods.
+      for (const [next, count] of hop.onward) {
+        const shares = serves(next);
+        shares.forEach((share, i) => (trips[i] += count * share));
+      }
+      return wanted.map((id, i) =>
+        id === hop.to.station.id ? 1 : trips[i] / hop.trips
+      );
+    }
   );
 
   /** Riders seldom change trains to go back towards where they began. */
