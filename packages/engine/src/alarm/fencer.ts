@@ -1,6 +1,8 @@
 // Keeps the phone's geofences in step with the rider's choices and whereabouts.
 // It holds the plan, whose circles are centred on stations, and never a fix.
 
+import { planBand } from '../fences/band';
+import { fenceStationId, isLeaveRing } from '../fences/circles';
 import { planFences, planHolds } from '../fences/plan';
 import type { Point } from '../network/pack';
 import type { Fence, StationWatcher } from '../ports';
@@ -18,7 +20,9 @@ export interface Fencer {
   /** Registers the plan again, as the phone drops fences without saying so. */
   rearm(): Promise<void>;
   see(fix: Sighting): void;
-  retry(): void;
+  cross(fenceId: string, entered: boolean): void;
+  /** Before the phone sleeps: makes up for a ring that was crossed with no fix since. */
+  settle(): void;
 }
 
 const idsOf = (fences: Fence[]): string =>
@@ -27,6 +31,9 @@ const idsOf = (fences: Fence[]): string =>
     .sort()
     .join();
 
+const savedIdsOf = ({ saved }: Goals): string[] =>
+  saved.map(each => each.stationId);
+
 export function createFencer(watcher: StationWatcher): Fencer {
   const outlet = createOutlet();
   /** Undefined until the first aim. */
@@ -34,14 +41,11 @@ export function createFencer(watcher: StationWatcher): Fencer {
   let fences: Fence[] = [];
   /** Whether the plan was made from a fix, for the stations saved now. */
   let current = false;
+  /** For each ring crossed since the last good fix, whether the rider is inside. */
+  const insideRing = new Map<string, boolean>();
 
-  const plan = ({ map, saved }: Goals, position: Point | null): Fence[] =>
-    planFences(
-      map,
-      saved.map(each => each.stationId),
-      position,
-      watcher.maxFences
-    );
+  const plan = (aimed: Goals, position: Point | null): Fence[] =>
+    planFences(aimed.map, savedIdsOf(aimed), position, watcher.maxFences);
 
   function register(next: Fence[]): Promise<void> {
     fences = next;
@@ -74,12 +78,27 @@ export function createFencer(watcher: StationWatcher): Fencer {
     see(fix) {
       if (!goals || fix.accuracyM > PLAN_ACCURACY_M || fix.ageMs > PLAN_AGE_MS)
         return;
+      insideRing.clear();
       if (current && planHolds(goals.map, fences, fix)) return;
       current = true;
       const next = plan(goals, fix);
       if (idsOf(next) !== idsOf(fences)) void register(next);
     },
 
-    retry: outlet.retry,
+    cross(fenceId, entered) {
+      outlet.retry();
+      if (fenceStationId(fenceId) === null) insideRing.set(fenceId, entered);
+    },
+
+    settle() {
+      const crossed = fences.find(
+        fence => insideRing.get(fence.id) === !isLeaveRing(fence)
+      );
+      insideRing.clear();
+      if (goals && crossed)
+        void register(
+          planBand(fences, crossed, savedIdsOf(goals), watcher.maxFences)
+        );
+    },
   };
 }

@@ -58,6 +58,7 @@ export function createSession(
     const awake = report.awake || alerter.ringing() || alerter.testPending();
     // Awake first and asleep last: the phone allows the rest only in between.
     if (awake) attempt(() => watcher.stayAwake());
+    else fencer.settle();
     sense(awake);
     locate(report.locating);
     if (!awake) attempt(() => watcher.sleep());
@@ -101,7 +102,7 @@ export function createSession(
     },
 
     cross(fenceId, entered) {
-      fencer.retry();
+      fencer.cross(fenceId, entered);
       const id = fenceStationId(fenceId);
       // A fence from before an update may name a station that has since gone.
       const stationId = id !== null && goals?.map.stations.has(id) ? id : null;

@@ -46,6 +46,12 @@ export function stationCircle(station: Station, beyondM = APPROACH_M): Fence {
   return circle('station', station, Math.ceil(spreadM) + beyondM);
 }
 
+/** Another ring round the same centre. */
+export function redrawRing(ring: Fence, kind: Kind, radiusM: number): Fence {
+  const [, , ...centre] = ring.id.split(':');
+  return { ...ring, id: [kind, radiusM, ...centre].join(':'), radiusM };
+}
+
 export const isLeaveRing = (fence: Fence): boolean =>
   fence.id.startsWith('leave:');
 

@@ -117,6 +117,24 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(await pulsesIn(10)).toBe(2);
   });
 
+  test.each([
+    ['across town', { lat: 42.28, lon: -71.07 }],
+    ['out of town', { lat: 41.82, lon: -71.41 }],
+  ])(
+    'a ride alerts after a trip from %s that ended with no fix',
+    async (_, away) => {
+      await spend(300, 'walking', away);
+      phone.kill();
+      // The crossing is reported only once the phone is back on the table.
+      await spend(900, 'still', HOME);
+      expect(phone.watcher.isAwake()).toBe(false);
+      phone.kill();
+
+      await rideToAlert();
+      expect(phone.centre.showing.has(ALERT)).toBe(true);
+    }
+  );
+
   test('Got it clears an alert that a dead process left', async () => {
     await rideToAlert();
     phone.kill();
